@@ -1,0 +1,31 @@
+export {
+  isTransientError,
+  RequestError,
+  toApiError,
+  type ApiError,
+  type ApiErrorKind,
+} from './apiError';
+export { apiPath, type ApiPath } from './apiPath';
+export { createApiStore, disposeApiStore, useApiDispatch, type ApiStore } from './apiStore';
+export {
+  baseApi,
+  createQueryFn,
+  invalidateOnSuccess,
+  type ApiDispatch,
+  type ApiState,
+  type OperationContext,
+} from './baseApi';
+export { readCurrentUser, useCurrentUser, useGetCurrentUserQuery } from './currentUserApi';
+export { downloadFile, getDownloadDirectory } from './downloads';
+export { createHttpClient } from './httpClient';
+export type * from './httpTypes';
+export { mapIdentity, type Identity, type IdentityResponse } from './identity';
+export { useImageUri } from './imageApi';
+export { createListCache, getListCachePrefix } from './listCache';
+export { syncListCache, useFetchedAt } from './listCacheSync';
+export { mapOptionalTime } from './optionalTime';
+export { getWebUrl, parseOrganizationUrl } from './organizationUrls';
+export { createPagingOptions, fetchAllPages, fetchPage, getPageItems, type Page } from './paging';
+export type { QueryState } from './queryState';
+export { readQuery } from './readQuery';
+export { ScopeContext, useScope, type Scope } from './scope';
