@@ -1,0 +1,16 @@
+export { accounts } from './accounts';
+export { boards } from './boards';
+export { code } from './code';
+export { comments } from './comments';
+export { common } from './common';
+export { inbox } from './inbox';
+export { links } from './links';
+export { people } from './people';
+export { pipelines } from './pipelines';
+export { projects } from './projects';
+export { pullRequests } from './pullRequests';
+export { repos } from './repos';
+export { settings } from './settings';
+export { sprints } from './sprints';
+export { workItemDetail } from './workItemDetail';
+export { workItems } from './workItems';

@@ -1,0 +1,6 @@
+export const projects = {
+  search: 'Search projects',
+  empty: 'This organization has no projects.',
+  noMatches: 'No project matches this search.',
+  updated: 'Updated {{time}}',
+};

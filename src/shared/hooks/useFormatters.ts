@@ -1,0 +1,69 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+/** An ISO 8601 string, epoch milliseconds or a Date. */
+type Time = string | number | Date;
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+function createFormatters(t: TFunction) {
+  function formatDate(time: Time): string {
+    return format(time, isThisYear(time) ? t('time.datePattern') : t('time.dateWithYearPattern'));
+  }
+
+  /** Omits the date when `time` is today. */
+  function formatDateTime(time: Time): string {
+    const clockTime = format(time, t('time.clockPattern'));
+    return isToday(time) ? clockTime : t('time.dateTime', { date: formatDate(time), clockTime });
+  }
+
+  function formatRelativeTime(time: Time): string {
+    const elapsedMs = Date.now() - new Date(time).getTime();
+    if (elapsedMs < MINUTE_MS) {
+      return t('time.justNow');
+    }
+    if (elapsedMs < HOUR_MS) {
+      return t('time.minutesAgo', { minutes: Math.floor(elapsedMs / MINUTE_MS) });
+    }
+    if (elapsedMs < DAY_MS) {
+      return t('time.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
+    }
+    const days = Math.floor(elapsedMs / DAY_MS);
+    return days < 14 ? t('time.daysAgo', { days }) : formatDate(time);
+  }
+
+  function formatDuration(durationMs: number): string {
+    const totalSeconds = Math.max(0, Math.round(durationMs / 1000));
+    const hours = Math.floor(totalSeconds / 3600);
+    const minutes = Math.floor(totalSeconds / 60) % 60;
+    const seconds = totalSeconds % 60;
+    if (hours > 0) {
+      return t('time.hoursMinutes', { hours, minutes });
+    }
+    return minutes > 0
+      ? t('time.minutesSeconds', { minutes, seconds })
+      : t('time.seconds', { seconds });
+  }
+
+  function formatFileSize(byteCount: number): string {
+    if (byteCount >= MEGABYTE) {
+      return `${Number((byteCount / MEGABYTE).toFixed(1))} MB`;
+    }
+    return byteCount >= KILOBYTE ? `${Math.round(byteCount / KILOBYTE)} KB` : `${byteCount} B`;
+  }
+
+  return { formatDate, formatDateTime, formatRelativeTime, formatDuration, formatFileSize };
+}
+
+/** Returns formatters for the current language and the device's time zone. */
+export function useFormatters() {
+  const { t } = useTranslation();
+  return createFormatters(t);
+}
