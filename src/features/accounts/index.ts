@@ -1,0 +1,3 @@
+export { accountsSlice, useActiveAccount } from './accountsSlice';
+export { accountScreens } from './routes';
+export { ScopeProvider } from './scope/ScopeProvider';

@@ -1,0 +1,2 @@
+export { boardScreens } from './routes';
+export { BoardsTab } from './screens/BoardsTab';

@@ -1,0 +1,2 @@
+export { pipelineScreens } from './routes';
+export { PipelinesTab } from './screens/PipelinesTab';

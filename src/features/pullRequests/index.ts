@@ -1,0 +1,2 @@
+export { pullRequestScreens } from './routes';
+export { PullRequestsTab } from './screens/PullRequestsTab';

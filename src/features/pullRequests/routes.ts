@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from '../../shared/navigation/routes';
+
+export const pullRequestScreens: ScreenDefinitions = {};

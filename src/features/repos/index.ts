@@ -1,0 +1,2 @@
+export { repoScreens } from './routes';
+export { ReposTab } from './screens/ReposTab';

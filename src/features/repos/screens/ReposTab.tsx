@@ -1,0 +1,6 @@
+import type { ProjectTabProps } from '../../../shared/navigation/routes';
+import { ListSkeleton } from '../../../shared/ui';
+
+export function ReposTab({ project }: ProjectTabProps) {
+  return <ListSkeleton key={project} />;
+}

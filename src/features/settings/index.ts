@@ -1,0 +1,3 @@
+export { AppearanceProvider } from './AppearanceProvider';
+export { settingsSlice } from './settingsSlice';
+export { settingsScreens } from './routes';

@@ -1,0 +1,2 @@
+export { workItemScreens } from './routes';
+export { WorkTab } from './screens/WorkTab';
