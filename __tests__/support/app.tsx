@@ -1,0 +1,71 @@
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../dev/services/createFakeServices';
+import { App } from '../../src/app/App';
+import { startTestServer } from './servers';
+import { storePatAccount } from './storedAccounts';
+
+/** Prepares a fake server and a device, so that a test can arrange both before `launch`. */
+export async function prepareApp({ dataset = 'demo', isSignedIn = true } = {}) {
+  const server = await startTestServer(dataset);
+  const services = createFakeServices(server.url);
+  if (isSignedIn) {
+    storePatAccount(services);
+  }
+
+  function launch() {
+    render(<App services={services} />);
+  }
+
+  return {
+    server,
+    services,
+    device: services.device,
+    user: userEvent.setup(),
+    launch,
+
+    /** Starts the app again on the same storage, as after the process was killed. */
+    relaunch() {
+      screen.unmount();
+      launch();
+    },
+
+    goOffline() {
+      server.addOverride({ dropConnection: 'beforeRoute' });
+      act(() => services.networkMonitor.emitValue(false));
+    },
+
+    goOnline() {
+      server.clearOverrides();
+      act(() => services.networkMonitor.emitValue(true));
+    },
+
+    /** Resolves with the first request that matches `{method, pathPattern}`. */
+    waitForRequest: matcher =>
+      waitFor(() => {
+        const [request] = server.getRequests(matcher);
+        expect(request).toBeDefined();
+        return request;
+      }),
+  };
+}
+
+export async function launchApp(options) {
+  const app = await prepareApp(options);
+  app.launch();
+  return app;
+}
+
+/** Waits until the control is on screen and enabled, then presses it. */
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Navigates from Projects to a tab of Project Home. */
+export async function openProjectTab(tabName, projectName = 'Storefront') {
+  await pressButton(projectName);
+  await pressControl('tab', tabName);
+}

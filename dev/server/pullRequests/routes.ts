@@ -1,0 +1,3 @@
+import { createRouter } from '../core/routing';
+
+export const pullRequestRoutes = createRouter();
