@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { defineStyles, radii, spacing } from '../theme';
+import { Skeleton } from '../ui';
+import { codeColors } from './palette';
+
+const LINE_WIDTH_PERCENTAGES = [62, 74, 40, 0, 55, 82, 68, 77, 34, 12, 0, 58, 71, 46, 80, 28];
+
+/** Placeholders in the shape of `CodeLine`. */
+export function CodeSkeleton() {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.surface}>
+      <Skeleton style={styles.lines}>
+        {LINE_WIDTH_PERCENTAGES.map((percentage, index) => (
+          <View key={index} style={styles.line}>
+            <View style={[styles.block, styles.gutter]} />
+            <View style={[styles.block, { width: `${percentage}%` }]} />
+          </View>
+        ))}
+      </Skeleton>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  surface: { flex: 1, backgroundColor: colors.codeBackground },
+  lines: { gap: spacing.ms, padding: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.md },
+  block: { height: 10, borderRadius: radii.sm, opacity: 0.25, backgroundColor: codeColors.muted },
+  gutter: { width: 16 },
+}));

@@ -1,0 +1,7 @@
+export type { CodeViewerHandle } from './ChunkedList';
+export { CodeLine } from './CodeLine';
+export { CodeSkeleton } from './CodeSkeleton';
+export { CodeViewer } from './CodeViewer';
+export { codeColors, lineTints, spanHighlights, type LineTint } from './palette';
+export { applySpanStyle, type CodeSpan, type TextRange } from './spans';
+export { ViewportRow } from './ViewportRow';
