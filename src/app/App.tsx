@@ -2,6 +2,7 @@ import { initializeI18n } from '../i18n';
 import type { Services } from '../shared/services';
 import { ErrorBoundary, ToastHost } from '../shared/ui';
 import { AccountRouter } from './navigation/AccountRouter';
+import { LaunchScopeProvider } from './navigation/LaunchScopeProvider';
 import { DeviceProviders } from './providers/DeviceProviders';
 
 initializeI18n();
@@ -10,7 +11,9 @@ export function App({ services }: { services: Services }) {
   return (
     <DeviceProviders services={services}>
       <ErrorBoundary>
-        <AccountRouter />
+        <LaunchScopeProvider>
+          <AccountRouter />
+        </LaunchScopeProvider>
       </ErrorBoundary>
       <ToastHost />
     </DeviceProviders>

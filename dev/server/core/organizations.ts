@@ -42,15 +42,22 @@ interface ProjectFixture {
 }
 
 const LARGE_PROJECT_COUNT = 500;
+const LARGE_DATASET_TEAMS = ['Growth', 'Platform', 'Support'].map(name => ({
+  name,
+  members: ['kenji', 'marcus'],
+}));
 const HOUR_MS = 3_600_000;
 
 function addProject(organization: Organization, fixture: ProjectFixture): void {
   const id = createGuid(`project/${organization.name}/${fixture.name}`);
-  const teams = fixture.teams.map(({ name, members }) => ({
-    id: createGuid(`team/${id}/${name}`),
-    name,
-    members: members.map(getPerson),
-  }));
+  const hasExtraTeams = organization.dataset === 'large' && fixture.name === 'Storefront';
+  const teams = [...fixture.teams, ...(hasExtraTeams ? LARGE_DATASET_TEAMS : [])].map(
+    ({ name, members }) => ({
+      id: createGuid(`team/${id}/${name}`),
+      name,
+      members: members.map(getPerson),
+    }),
+  );
   organization.projects.push({ isPublic: false, ...fixture, id, teams, organization });
 }
 

@@ -10,6 +10,7 @@ import { workItemScreens } from '../../features/workItems';
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
 import { ProjectHomeScreen } from './ProjectHomeScreen';
 import { StackNavigator } from './StackNavigator';
+import { useResumedNavigation } from './useResumedNavigation';
 
 const signedInScreens: ScreenDefinitions = {
   ...projectScreens,
@@ -24,9 +25,11 @@ const signedInScreens: ScreenDefinitions = {
 };
 
 export function SignedInNavigator() {
+  const resumeProps = useResumedNavigation();
+
   return (
     <LinkProvider>
-      <StackNavigator screens={signedInScreens} initialRouteName="Projects" />
+      <StackNavigator screens={signedInScreens} initialRouteName="Projects" {...resumeProps} />
     </LinkProvider>
   );
 }

@@ -1,13 +1,15 @@
 import { NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
-import type { Routes, ScreenDefinitions } from '../../shared/navigation/routes';
+import type { ComponentProps, ComponentType } from 'react';
+import type { RouteParams, Routes, ScreenDefinitions } from '../../shared/navigation/routes';
 import { fonts, useTheme, type Theme } from '../../shared/theme';
 import { ErrorBoundary } from '../../shared/ui';
 
 const Stack = createNativeStackNavigator();
 
-interface StackNavigatorProps {
+type ContainerProps = ComponentProps<typeof NavigationContainer<RouteParams>>;
+
+interface StackNavigatorProps extends Omit<ContainerProps, 'children' | 'theme'> {
   screens: ScreenDefinitions;
   initialRouteName: keyof Routes;
 }
@@ -32,11 +34,15 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
-export function StackNavigator({ screens, initialRouteName }: StackNavigatorProps) {
+export function StackNavigator({
+  screens,
+  initialRouteName,
+  ...containerProps
+}: StackNavigatorProps) {
   const theme = useTheme();
 
   return (
-    <NavigationContainer theme={toNavigationTheme(theme)}>
+    <NavigationContainer theme={toNavigationTheme(theme)} {...containerProps}>
       <Stack.Navigator
         initialRouteName={initialRouteName}
         screenOptions={{
