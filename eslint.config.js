@@ -10,7 +10,7 @@ const FEATURE_DEPENDENCIES = {
   inbox: ['people', 'pipelines', 'pullRequests', 'workItems'],
   links: ['accounts'],
   people: [],
-  pipelines: ['people', 'repos'],
+  pipelines: ['people', 'repos', 'workItems'],
   projects: ['accounts', 'inbox', 'links'],
   pullRequests: ['people', 'repos', 'workItems'],
   repos: [],

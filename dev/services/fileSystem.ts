@@ -24,6 +24,10 @@ export function createFakeFileSystem() {
     return file.content;
   }
 
+  function listFiles(directoryPath: string) {
+    return [...filesByUri].filter(([, file]) => file.path.startsWith(`${directoryPath}/`));
+  }
+
   const fileSystem: FileSystem = {
     getFileSize: async uri => getContent(uri).size,
     createUploadBody: async uri => getContent(uri),
@@ -46,12 +50,12 @@ export function createFakeFileSystem() {
       return entry ? { uri: entry[0], modifiedAt: entry[1].modifiedAt } : null;
     },
 
+    async getDirectorySize(path) {
+      return listFiles(path).reduce((byteCount, [, file]) => byteCount + file.content.size, 0);
+    },
+
     async deleteDirectory(path) {
-      for (const [uri, file] of filesByUri) {
-        if (file.path.startsWith(`${path}/`)) {
-          filesByUri.delete(uri);
-        }
-      }
+      listFiles(path).forEach(([uri]) => filesByUri.delete(uri));
     },
   };
 

@@ -21,7 +21,7 @@ function sanitizeFileName(fileName: string): string {
 }
 
 /** Returns the URI of a local copy of `path`, downloading it unless a recent copy exists. */
-export async function downloadFile(scope: Scope, path: ApiPath, fileName: string): Promise<string> {
+export async function downloadFile(scope: Omit<Scope, 'listCache'>, path: ApiPath, fileName: string): Promise<string> {
   const filePath = [
     getDownloadDirectory(scope.accountId),
     hashText(scope.organization + path.encoded),

@@ -55,7 +55,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     } catch (error) {
       const apiError = toApiError(error);
       throw new RequestError(
-        apiError.kind === 'unauthorized'
+        apiError.kind === 'unauthorized' && apiRequest.host !== 'globalIdentity'
           ? await diagnoseUnauthorized(apiError, apiRequest.path.template)
           : apiError,
       );

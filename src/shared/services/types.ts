@@ -86,6 +86,8 @@ export interface FileSystem {
   /** Leaves a file at `path` only when `status` is 200. Rejects on a transport failure. */
   downloadFile(request: DownloadRequest): Promise<{ status: number; uri: string }>;
   findFile(path: string): Promise<{ uri: string; modifiedAt: number } | null>;
+  /** The total bytes below `path`, or 0 when it does not exist. */
+  getDirectorySize(path: string): Promise<number>;
   /** Resolves also when `path` does not exist. */
   deleteDirectory(path: string): Promise<void>;
 }
