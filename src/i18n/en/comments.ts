@@ -1,1 +1,20 @@
-export const comments = {};
+export const comments = {
+  label: 'Comment',
+  placeholder: 'Add a comment',
+  send: 'Send',
+  edited: '{{time}} · edited',
+  actions: 'Comment actions',
+  edit: 'Edit comment',
+  discardChanges: 'Discard changes',
+  delete: 'Delete comment',
+  deleteTitle: 'Delete this comment?',
+  deleteMessage: "Your comment from {{time}} will be deleted. You can't undo this.",
+  noFileViewer: 'No app on this phone can open {{name}}',
+  richText: {
+    image: 'Image',
+    imageUnavailable: 'Image not available',
+    done: 'Done',
+    notDone: 'Not done',
+    showMore: 'Show more',
+  },
+};

@@ -1,1 +1,6 @@
-export const people = {};
+export const people = {
+  unassigned: 'Unassigned',
+  currentUser: 'Me · {{uniqueName}}',
+  unknownUser: 'Unknown user',
+  mention: 'Mention {{name}}',
+};

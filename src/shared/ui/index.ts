@@ -40,4 +40,5 @@ export { showErrorToast, showToast, ToastHost } from './toast';
 export { Toolbar } from './Toolbar';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
+export { useOpenFile } from './useOpenFile';
 export { useRefreshControl } from './useRefreshControl';

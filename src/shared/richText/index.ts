@@ -1,0 +1,2 @@
+export { convertMarkdownToHtml, MENTION_PATTERN } from './markdown';
+export { RichText } from './RichText';
