@@ -1,3 +1,18 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
 
+declare module '../../shared/navigation/routes' {
+  interface Routes {
+    /** Edits `workItemId`. Without it, creates an item that starts with the other parameters. */
+    WorkItemEditor: {
+      /** The project's name. */
+      project: string;
+      workItemId?: number;
+      type?: string;
+      areaPath?: string;
+      iterationPath?: string;
+      parentId?: number;
+    };
+  }
+}
+
 export const workItemScreens: ScreenDefinitions = {};

@@ -1,1 +1,5 @@
-export const workItems = {};
+export const workItems = {
+  unassigned: 'Unassigned',
+  rowHint: '{{type}} {{id}}, {{state}}, {{assignee}}',
+  fields: { state: 'State' },
+};

@@ -1,0 +1,72 @@
+import type { TagDescription } from '@reduxjs/toolkit/query/react';
+import {
+  baseApi,
+  createQueryFn,
+  invalidateOnSuccess,
+  type HttpClient,
+  type OperationContext,
+} from '../../../shared/api';
+import type { WorkItemDetail } from '../model/workItem';
+import { fetchWorkItem, type WorkItemRef } from './workItemRequests';
+import {
+  patchWorkItem,
+  postWorkItem,
+  type NewWorkItem,
+  type WorkItemUpdate,
+} from './workItemWrites';
+
+type WorkItemTag = TagDescription<'WorkItem' | 'WorkItemList'>;
+
+/** Every query that lists work items provides `WorkItemList`, and so reloads after any save. */
+export const workItemsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['WorkItem', 'WorkItemList'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      getWorkItem: build.query<WorkItemDetail, WorkItemRef>({
+        queryFn: createQueryFn(fetchWorkItem),
+        // One entry per item, whether a caller has its project's name or GUID.
+        serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,
+        providesTags: (_result, _error, { workItemId }) => [{ type: 'WorkItem', id: workItemId }],
+      }),
+    }),
+  });
+
+/** Returns a `queryFn` that also shows the saved item at once, with what the rules changed. */
+function createSaveFn<Argument>(
+  saveWorkItem: (
+    client: HttpClient,
+    argument: Argument,
+    context: OperationContext,
+  ) => Promise<WorkItemDetail>,
+) {
+  return createQueryFn(async (client, argument: Argument, context) => {
+    const value = await saveWorkItem(client, argument, context);
+    const arg = { project: value.project, workItemId: value.id };
+    context.dispatch(
+      workItemsApi.util.upsertQueryEntries([{ endpointName: 'getWorkItem', arg, value }], {
+        ignoreEarlierFetches: true,
+      }),
+    );
+    return value;
+  });
+}
+
+export const { useGetWorkItemQuery, useCreateWorkItemMutation, useUpdateWorkItemMutation } =
+  workItemsApi.injectEndpoints({
+    endpoints: build => ({
+      createWorkItem: build.mutation<WorkItemDetail, NewWorkItem>({
+        queryFn: createSaveFn(postWorkItem),
+        invalidatesTags: invalidateOnSuccess(({ parentId }): WorkItemTag[] =>
+          parentId ? ['WorkItemList', { type: 'WorkItem', id: parentId }] : ['WorkItemList'],
+        ),
+      }),
+      updateWorkItem: build.mutation<WorkItemDetail, WorkItemUpdate>({
+        queryFn: createSaveFn(patchWorkItem),
+        // A link operation also changes the item at the other end.
+        invalidatesTags: invalidateOnSuccess(({ workItemId, operations }): WorkItemTag[] => [
+          'WorkItemList',
+          operations ? 'WorkItem' : { type: 'WorkItem', id: workItemId },
+        ]),
+      }),
+    }),
+  });

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { defineStyles, radii, spacing, type TextVariant } from '../../../shared/theme';
+import { Text } from '../../../shared/ui';
+import { useWorkItemType } from '../hooks/useWorkItemType';
+
+/** `color` is a state's colour from the service. */
+export function StateDot({ color }: { color: string | undefined }) {
+  const styles = useStyles();
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+interface StateLabelProps {
+  project: string;
+  type: string;
+  state: string;
+  variant?: TextVariant;
+}
+
+export function StateLabel({ project, type, state, variant = 'caption' }: StateLabelProps) {
+  const styles = useStyles();
+  const color = useWorkItemType(project, type)?.states.find(({ name }) => name === state)?.color;
+
+  return (
+    <View style={styles.label}>
+      <StateDot color={color} />
+      <Text variant={variant} numberOfLines={1} style={styles.name}>
+        {state}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+  // The border keeps the white dot of a removed state visible.
+  dot: {
+    width: 9,
+    height: 9,
+    borderRadius: radii.full,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,28 @@
+/** The reference names of the fields that the app knows by meaning. */
+export const FIELD = {
+  project: 'System.TeamProject',
+  type: 'System.WorkItemType',
+  title: 'System.Title',
+  state: 'System.State',
+  assignedTo: 'System.AssignedTo',
+  areaPath: 'System.AreaPath',
+  iterationPath: 'System.IterationPath',
+  parent: 'System.Parent',
+  tags: 'System.Tags',
+  changedDate: 'System.ChangedDate',
+  description: 'System.Description',
+  reproSteps: 'Microsoft.VSTS.TCM.ReproSteps',
+  acceptanceCriteria: 'Microsoft.VSTS.Common.AcceptanceCriteria',
+  priority: 'Microsoft.VSTS.Common.Priority',
+  remainingWork: 'Microsoft.VSTS.Scheduling.RemainingWork',
+} as const;
+
+/** Each type has only some of these, depending on its process. */
+export const ESTIMATE_FIELDS = [
+  'Microsoft.VSTS.Scheduling.StoryPoints',
+  'Microsoft.VSTS.Scheduling.Effort',
+  'Microsoft.VSTS.Scheduling.Size',
+  'Microsoft.VSTS.Scheduling.OriginalEstimate',
+  FIELD.remainingWork,
+  'Microsoft.VSTS.Scheduling.CompletedWork',
+];
