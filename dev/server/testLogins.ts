@@ -24,3 +24,6 @@ export const TEST_LOGINS: TestLogin[] = [
     deniedPathPattern: /_apis\/(git|policy|build|pipelines|release|test|graph|identities)|_odata/,
   },
 ];
+
+/** The person whom account sign-in returns, unless the login hint names another. */
+export const DEFAULT_OAUTH_ALIAS = 'maya';

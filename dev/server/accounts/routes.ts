@@ -1,5 +1,15 @@
-import { createRouter, ORGANIZATION_API, requirePreviewVersion } from '../core/routing';
-import { authenticateRequest } from './authentication';
+import { toList } from '../core/paging';
+import {
+  createRouter,
+  findByIdOrName,
+  ORGANIZATION_API,
+  requirePreviewVersion,
+} from '../core/routing';
+import { ServiceError } from '../core/serviceError';
+import { authenticateGlobalRequest, authenticateRequest, isMember } from './authentication';
+import { entraRoutes } from './entraRoutes';
+
+const GLOBAL_API = '/app.vssps.visualstudio.com/_apis';
 
 const ORGANIZATION_HOSTS = [
   'dev.azure.com',
@@ -11,6 +21,16 @@ const ORGANIZATION_HOSTS = [
 /** Must be mounted first, because it authenticates the routes of every other area. */
 export const accountRoutes = createRouter();
 
+accountRoutes.route('/', entraRoutes);
+
+// Tenant discovery is anonymous, and answers 404 even for an organization that exists.
+accountRoutes.get('/vssps.dev.azure.com/:organization', context => {
+  const organization = findByIdOrName(context.var.organizations, context.req.param('organization'));
+  context.header('X-VSS-ResourceTenant', organization?.tenantId);
+  return context.body(null, 404);
+});
+
+accountRoutes.use(`${GLOBAL_API}/*`, authenticateGlobalRequest);
 ORGANIZATION_HOSTS.forEach(host =>
   accountRoutes.use(`/${host}/:organization/*`, authenticateRequest),
 );
@@ -26,4 +46,29 @@ accountRoutes.get(`${ORGANIZATION_API}/connectionData`, context => {
       properties: { Account: { $type: 'System.String', $value: uniqueName } },
     },
   });
+});
+
+accountRoutes.get(`${GLOBAL_API}/profile/profiles/me`, context => {
+  const { profileId, displayName, uniqueName } = context.var.user;
+  return context.json({
+    id: profileId,
+    publicAlias: profileId,
+    displayName,
+    emailAddress: uniqueName,
+  });
+});
+
+accountRoutes.get(`${GLOBAL_API}/accounts`, context => {
+  const { organizations, user } = context.var;
+  if (context.req.query('memberId') !== user.profileId) {
+    throw new ServiceError(400, 'ArgumentException', "memberId must be the caller's profile id.");
+  }
+  const accounts = organizations
+    .filter(organization => isMember(user, organization))
+    .map(({ id, name }) => ({
+      accountId: id,
+      accountName: name,
+      accountUri: `https://vssps.dev.azure.com/${name}/`,
+    }));
+  return context.json(toList(accounts));
 });

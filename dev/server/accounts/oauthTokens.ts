@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { PEOPLE, type Person } from '../core/people';
+
+const HOUR_MS = 3_600_000;
+
+export const LIFETIME_MS_BY_KIND = {
+  code: HOUR_MS / 6,
+  access: HOUR_MS,
+  refresh: 90 * 24 * HOUR_MS,
+};
+
+type TokenKind = keyof typeof LIFETIME_MS_BY_KIND;
+
+export interface TokenClaims {
+  person: Person;
+  tenantId: string;
+}
+
+/** A token carries its own claims, so that a sign-in survives a restart of the server. */
+export function issueToken(kind: TokenKind, { person, tenantId }: TokenClaims): string {
+  const expiresAt = Date.now() + LIFETIME_MS_BY_KIND[kind];
+  return [`dev-${kind}`, person.alias, tenantId, expiresAt, randomUUID()].join('.');
+}
+
+/** Returns undefined unless `token` is an unexpired token of `kind`. */
+export function readToken(kind: TokenKind, token = ''): TokenClaims | undefined {
+  const [prefix, alias, tenantId = '', expiresAt] = token.split('.');
+  const person = PEOPLE.find(candidate => candidate.alias === alias);
+  const isValid = prefix === `dev-${kind}` && Number(expiresAt) > Date.now();
+  return person && isValid ? { person, tenantId } : undefined;
+}
