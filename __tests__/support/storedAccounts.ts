@@ -1,20 +1,60 @@
+import { issueToken, LIFETIME_MS_BY_KIND } from '../../dev/server/accounts/oauthTokens';
+import { createOrganizations } from '../../dev/server/core/organizations';
 import { getPerson } from '../../dev/server/core/people';
 import { DEFAULT_LOGIN } from '../../dev/server/testLogins';
 
-/** Stores a PAT account as the active one, as an earlier sign-in would have. */
+const ACCOUNTS_KEY = 'device/accounts';
+
+function storeAccount({ storedItems, secrets }, fields, secret) {
+  const account = { ...fields, tokenRef: fields.id };
+  const storedText = storedItems.get(ACCOUNTS_KEY);
+  const storedAccounts = storedText ? JSON.parse(storedText).state.accounts : [];
+  const accounts = [...storedAccounts.filter(({ id }) => id !== account.id), account];
+  const state = { accounts, activeAccountId: account.id };
+
+  secrets.set(account.tokenRef, secret);
+  storedItems.set(ACCOUNTS_KEY, JSON.stringify({ version: 1, state }));
+  return account;
+}
+
+/** Adds a PAT account as the active one, as an earlier sign-in would have, and returns it. */
 export function storePatAccount({ device }, { organization, token, alias } = DEFAULT_LOGIN) {
   const { id: userId, displayName, uniqueName } = getPerson(alias);
-  const id = `pat.${organization}.${userId}`;
-  const account = {
-    id,
+  const fields = {
+    id: `pat.${organization}.${userId}`,
     kind: 'pat',
     displayName,
     email: uniqueName,
-    tokenRef: id,
+    organizations: [{ name: organization }],
     activeOrg: organization,
   };
-  const state = { accounts: [account], activeAccountId: id };
+  return storeAccount(device, fields, token);
+}
 
-  device.secrets.set(id, token);
-  device.storedItems.set('device/accounts', JSON.stringify({ version: 1, state }));
+/** Returns Daniel's OAuth secret, with an access token for the tenant of northwind. */
+export function createOAuthSecret({ expiresInMs = LIFETIME_MS_BY_KIND.access } = {}) {
+  const [{ name: organization, tenantId }] = createOrganizations('empty');
+  const claims = { person: getPerson('daniel'), tenantId };
+  const expiresAt = Date.now() + expiresInMs;
+
+  return JSON.stringify({
+    refreshToken: issueToken('refresh', claims),
+    accessTokens: [{ tenantId, value: issueToken('access', claims), expiresAt }],
+    discoveredTenants: [{ organization, tenantId }],
+  });
+}
+
+/** Adds Daniel's OAuth account as the active one, in northwind, and returns it. */
+export function storeOAuthAccount({ device }, secretOptions) {
+  const { profileId, displayName, uniqueName } = getPerson('daniel');
+  const fields = {
+    id: `oauth.${profileId}`,
+    kind: 'oauth',
+    displayName,
+    email: uniqueName,
+    memberId: profileId,
+    organizations: [{ name: 'fabrikam' }, { name: 'northwind' }],
+    activeOrg: 'northwind',
+  };
+  return storeAccount(device, fields, createOAuthSecret(secretOptions));
 }

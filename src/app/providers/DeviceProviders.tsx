@@ -1,11 +1,14 @@
+import { t } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { SessionProvider } from '../../features/accounts';
 import { AppearanceProvider } from '../../features/settings';
 import { DeviceStoreContext, setConnected, setForeground } from '../../shared/device';
 import { ServicesContext, type Services } from '../../shared/services';
+import { showToast } from '../../shared/ui';
 import { loadDeviceStore, type DeviceStore } from '../store/deviceStore';
 
 interface DeviceProvidersProps {
@@ -13,14 +16,22 @@ interface DeviceProvidersProps {
   children: ReactNode;
 }
 
+function showWriteFailure() {
+  showToast({
+    tone: 'error',
+    message: t('settings:storage.writeFailed'),
+    description: t('settings:storage.writeFailedDescription'),
+  });
+}
+
 /** Returns undefined until the stored state has loaded. */
-function useDeviceStore(services: Services): DeviceStore | undefined {
-  const { keyValueStorage, networkMonitor, appLifecycle } = services;
+function useLoadedDeviceStore(services: Services): DeviceStore | undefined {
+  const { networkMonitor, appLifecycle } = services;
   const [store, setStore] = useState<DeviceStore>();
 
   useEffect(() => {
-    void loadDeviceStore(keyValueStorage).then(setStore);
-  }, [keyValueStorage]);
+    void loadDeviceStore(services, showWriteFailure).then(setStore);
+  }, [services]);
 
   useEffect(
     () => store && networkMonitor.subscribe(value => store.dispatch(setConnected(value))),
@@ -36,7 +47,7 @@ function useDeviceStore(services: Services): DeviceStore | undefined {
 }
 
 export function DeviceProviders({ services, children }: DeviceProvidersProps) {
-  const store = useDeviceStore(services);
+  const store = useLoadedDeviceStore(services);
 
   // Rendering before the settings have loaded would flash the wrong theme.
   if (!store) {
@@ -48,7 +59,9 @@ export function DeviceProviders({ services, children }: DeviceProvidersProps) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <AppearanceProvider>{children}</AppearanceProvider>
+              <AppearanceProvider>
+                <SessionProvider>{children}</SessionProvider>
+              </AppearanceProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,29 +1,74 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { accountsSlice } from '../../features/accounts';
-import { settingsSlice } from '../../features/settings';
-import { draftsSlice, preferencesSlice, statusSlice } from '../../shared/device';
-import type { KeyValueStorage } from '../../shared/services';
+import { combineSlices, configureStore, isAnyOf, type Middleware } from '@reduxjs/toolkit';
+import { accountsSlice, accountsStateSchema, signInCountSlice } from '../../features/accounts';
+import {
+  diagnosticsSchema,
+  diagnosticsSlice,
+  settingsSchema,
+  settingsSlice,
+} from '../../features/settings';
+import {
+  draftsSlice,
+  preferencesSlice,
+  scopedValuesSchema,
+  statusSlice,
+} from '../../shared/device';
+import type { Services } from '../../shared/services';
 import { persistSlice, readStoredSlices } from './persistence';
-
-const PERSISTED_SLICE_NAMES = ['accounts', 'settings', 'drafts', 'preferences'] as const;
+import { createSliceStorage, type StorageBackend } from './sliceStorage';
 
 const deviceReducer = combineSlices(
   accountsSlice,
   settingsSlice,
+  diagnosticsSlice,
   draftsSlice,
   preferencesSlice,
+  signInCountSlice,
   statusSlice,
 );
 
-/** Creates the store of everything that outlives an account switch. */
-export async function loadDeviceStore(storage: KeyValueStorage) {
+type DeviceState = ReturnType<typeof deviceReducer>;
+
+const isScopedValueUpdate = isAnyOf(
+  draftsSlice.actions.setValue,
+  preferencesSlice.actions.setValue,
+);
+
+/** A screen can save a draft as it unmounts, which is after sign-out has deleted the drafts. */
+const dropUpdatesAfterSignOut: Middleware<object, DeviceState> = store => next => action => {
+  const { accounts } = store.getState().accounts;
+  const isForRemovedAccount =
+    isScopedValueUpdate(action) && !accounts.some(({ id }) => id === action.payload.accountId);
+  return isForRemovedAccount ? action : next(action);
+};
+
+function createSliceStorages({ keyValueStorage, secureStorage }: Services) {
+  // With this second copy, the accounts survive the loss of the key-value database.
+  const accountsBackup: StorageBackend = {
+    getItem: key => secureStorage.getSecret(key),
+    setItem: (key, value) => secureStorage.setSecret(key, value),
+  };
+
+  return [
+    createSliceStorage('accounts', accountsStateSchema, [keyValueStorage, accountsBackup]),
+    createSliceStorage('settings', settingsSchema, [keyValueStorage]),
+    createSliceStorage('diagnostics', diagnosticsSchema, [keyValueStorage]),
+    createSliceStorage('drafts', scopedValuesSchema, [keyValueStorage]),
+    createSliceStorage('preferences', scopedValuesSchema, [keyValueStorage]),
+  ];
+}
+
+/** Creates the store of everything that outlives an account switch. Never rejects. */
+export async function loadDeviceStore(services: Services, onWriteFailure: () => void) {
+  const storages = createSliceStorages(services);
   const store = configureStore({
     reducer: deviceReducer,
-    preloadedState: await readStoredSlices(storage, PERSISTED_SLICE_NAMES),
+    preloadedState: await readStoredSlices(storages),
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
+        dropUpdatesAfterSignOut,
+      ),
   });
-  PERSISTED_SLICE_NAMES.forEach(sliceName => persistSlice(store, storage, sliceName));
+  storages.forEach(storage => persistSlice<DeviceState>(store, storage, onWriteFailure));
   return store;
 }
 

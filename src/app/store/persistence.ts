@@ -1,53 +1,46 @@
 import type { Store } from '@reduxjs/toolkit';
-import type { KeyValueStorage } from '../../shared/services';
 import { createTaskQueue } from '../../shared/utils/createTaskQueue';
+import type { SliceStorage } from './sliceStorage';
 
-/** A change to a stored shape needs a new version and a migration from every earlier one. */
-const FORMAT_VERSION = 1;
-
-interface StoredSlice {
-  version: number;
-  state: unknown;
-}
-
-function getStorageKey(sliceName: string): string {
-  return `device/${sliceName}`;
-}
-
-/** Returns the stored state by slice name. An unreadable slice is omitted, and left in storage. */
-export async function readStoredSlices(storage: KeyValueStorage, sliceNames: readonly string[]) {
-  const state: Record<string, unknown> = {};
-  await Promise.allSettled(
-    sliceNames.map(async sliceName => {
-      const text = await storage.getItem(getStorageKey(sliceName));
-      if (text !== null) {
-        state[sliceName] = (JSON.parse(text) as StoredSlice).state;
-      }
-    }),
+/** Returns the stored state by slice name. A slice with no valid copy is undefined. */
+export async function readStoredSlices(storages: SliceStorage<string>[]) {
+  const entries = await Promise.all(
+    storages.map(async storage => [storage.sliceName, await storage.readState()] as const),
   );
-  return state;
+  return Object.fromEntries(entries);
 }
 
-/** Writes the slice after each change. Changes made during a write share the next write. */
+/**
+ * Writes the slice after each change. Changes made during a write share the next write, and the
+ * next action repeats a failed one. `onWriteFailure` is called once for consecutive failures.
+ */
 export function persistSlice<State>(
   store: Store<State>,
-  storage: KeyValueStorage,
-  sliceName: keyof State & string,
+  storage: SliceStorage<keyof State>,
+  onWriteFailure: () => void,
 ): void {
   const enqueueTask = createTaskQueue();
-  let storedState = store.getState()[sliceName];
+  let storedState = store.getState()[storage.sliceName];
+  let hasWriteFailed = false;
 
   async function writeSlice() {
-    const state = store.getState()[sliceName];
-    if (state !== storedState) {
-      const storedSlice: StoredSlice = { version: FORMAT_VERSION, state };
-      await storage.setItem(getStorageKey(sliceName), JSON.stringify(storedSlice));
+    const state = store.getState()[storage.sliceName];
+    if (state === storedState) {
+      return;
+    }
+    try {
+      await storage.writeState(state);
       storedState = state;
+      hasWriteFailed = false;
+    } catch {
+      if (!hasWriteFailed) {
+        onWriteFailure();
+      }
+      hasWriteFailed = true;
     }
   }
 
-  // A failed write leaves `storedState` behind, so the next action repeats it.
   store.subscribe(() => {
-    void Promise.allSettled([enqueueTask(writeSlice)]);
+    void enqueueTask(writeSlice);
   });
 }

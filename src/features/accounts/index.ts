@@ -1,3 +1,11 @@
-export { accountsSlice, useActiveAccount } from './accountsSlice';
+export { accountsSlice, accountsStateSchema, useAccounts, useActiveAccount } from './accountsSlice';
+export { AccountRow } from './components/AccountRow';
+export { OrganizationSwitcher } from './components/OrganizationSwitcher';
+export { SettingsButton } from './components/SettingsButton';
+export { useSwitchToOrganization } from './hooks/useSwitchToOrganization';
+export { needsSignIn } from './model/account';
 export { accountScreens } from './routes';
-export { ScopeProvider } from './scope/ScopeProvider';
+export { deleteAccountCache, measureAccountCache } from './session/accountCache';
+export { ScopeProvider } from './session/ScopeProvider';
+export { SessionProvider } from './session/SessionProvider';
+export { signInCountSlice, useSignInCount } from './signInCountSlice';

@@ -1,15 +1,14 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { getSystemLanguage, setLanguage } from '../../i18n';
-import { useDeviceSelector } from '../../shared/device';
 import { useServices } from '../../shared/services';
 import { darkTheme, lightTheme, ThemeContext } from '../../shared/theme';
-import { selectSettings } from './settingsSlice';
+import { useSettings } from './settingsSlice';
 
 /** Applies the theme and language settings. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { systemLocale, systemAppearance } = useServices();
-  const { theme, language } = useDeviceSelector(selectSettings);
+  const [{ theme, language }] = useSettings();
   const systemScheme = useColorScheme();
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
 

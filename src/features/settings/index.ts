@@ -1,3 +1,4 @@
 export { AppearanceProvider } from './AppearanceProvider';
-export { settingsSlice } from './settingsSlice';
+export { diagnosticsSchema, diagnosticsSlice } from './diagnosticsSlice';
 export { settingsScreens } from './routes';
+export { settingsSchema, settingsSlice } from './settingsSlice';

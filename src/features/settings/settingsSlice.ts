@@ -1,10 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Language } from '../../i18n';
+import * as v from 'valibot';
+import { useDeviceDispatch, useDeviceSelector } from '../../shared/device';
 
-export interface Settings {
-  theme: 'system' | 'light' | 'dark';
-  language: 'system' | Language;
-}
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_SETTINGS = ['system', 'en', 'zh'] as const;
+
+export const settingsSchema = v.object({
+  theme: v.fallback(v.picklist(THEME_SETTINGS), 'system'),
+  language: v.fallback(v.picklist(LANGUAGE_SETTINGS), 'system'),
+});
+
+type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -18,5 +24,13 @@ export const settingsSlice = createSlice({
   selectors: { selectSettings: state => state },
 });
 
-export const { updateSettings } = settingsSlice.actions;
-export const { selectSettings } = settingsSlice.selectors;
+export function useSettings() {
+  const dispatch = useDeviceDispatch();
+  const settings = useDeviceSelector(settingsSlice.selectors.selectSettings);
+
+  function updateSettings(changes: Partial<Settings>) {
+    dispatch(settingsSlice.actions.updateSettings(changes));
+  }
+
+  return [settings, updateSettings] as const;
+}

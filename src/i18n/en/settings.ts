@@ -1,1 +1,45 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  accounts: 'Accounts',
+  organization: { title: 'Organization', label: 'Working in' },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  language: {
+    title: 'Language',
+    label: 'App language',
+    system: 'Same as phone',
+    en: 'English',
+    zh: '简体中文',
+  },
+  diagnostics: {
+    title: 'Diagnostics',
+    label: 'Record requests',
+    description: 'Stays on this phone. Holds no names, content or tokens.',
+    log: 'Request log',
+    entry: '{{method}} · {{durationMs}} ms · {{time}}',
+    outcome: { network: 'No connection', timeout: 'Timed out', aborted: 'Canceled' },
+    empty: 'No requests recorded',
+    emptyDescription: 'While recording is on, the latest requests appear here.',
+    clear: 'Clear log',
+    confirmTitle: 'Clear the request log?',
+    confirm: 'Clear',
+  },
+  storage: {
+    title: 'Storage',
+    label: 'Clear cache',
+    confirmTitle: 'Clear the cache?',
+    confirmMessage:
+      'This removes downloaded files and the lists saved for offline use. Your accounts and drafts stay.',
+    confirm: 'Clear',
+    cleared: 'Cache cleared',
+    writeFailed: "Pipit can't save to this phone",
+    writeFailedDescription:
+      'Recent changes may be lost when the app closes. Check your free space.',
+  },
+  about: {
+    title: 'About',
+    appName: 'Pipit for Azure DevOps',
+    version: 'Version {{version}}',
+    trademark: 'Azure DevOps is a trademark of Microsoft.',
+  },
+  licenses: { title: 'Licenses', assets: 'Fonts and icons' },
+};

@@ -1,3 +1,45 @@
 import type { Translation } from '../types';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = {
+  title: '设置',
+  accounts: '账户',
+  organization: { title: '组织', label: '当前组织' },
+  appearance: { title: '外观', system: '系统', light: '浅色', dark: '深色' },
+  language: {
+    title: '语言',
+    label: '应用语言',
+    system: '与手机相同',
+    en: 'English',
+    zh: '简体中文',
+  },
+  diagnostics: {
+    title: '诊断',
+    label: '记录请求',
+    description: '仅保存在本机，不含名称、内容或令牌。',
+    log: '请求日志',
+    entry: '{{method}} · {{durationMs}} 毫秒 · {{time}}',
+    outcome: { network: '无连接', timeout: '已超时', aborted: '已取消' },
+    empty: '暂无请求记录',
+    emptyDescription: '开启记录后，最近的请求会显示在这里。',
+    clear: '清除日志',
+    confirmTitle: '清除请求日志？',
+    confirm: '清除',
+  },
+  storage: {
+    title: '存储',
+    label: '清除缓存',
+    confirmTitle: '清除缓存？',
+    confirmMessage: '将移除已下载的文件和供离线查看的列表。账户和草稿会保留。',
+    confirm: '清除',
+    cleared: '已清除缓存',
+    writeFailed: 'Pipit 无法在本机保存数据',
+    writeFailedDescription: '关闭应用后，最近的更改可能会丢失。请检查剩余空间。',
+  },
+  about: {
+    title: '关于',
+    appName: 'Pipit for Azure DevOps',
+    version: '版本 {{version}}',
+    trademark: 'Azure DevOps 是 Microsoft 的商标。',
+  },
+  licenses: { title: '许可', assets: '字体和图标' },
+};

@@ -1,8 +1,14 @@
-export { DeviceStoreContext, useDeviceDispatch, useDeviceSelector } from './deviceStoreHooks';
+export { recordExchange, removeAccountData } from './deviceActions';
+export {
+  DeviceStoreContext,
+  useDeviceDispatch,
+  useDeviceSelector,
+  useDeviceStore,
+} from './deviceStoreHooks';
 export {
   draftsSlice,
   preferencesSlice,
-  removeAccountData,
+  scopedValuesSchema,
   useDraft,
   usePreference,
 } from './scopedValues';

@@ -1,9 +1,13 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 import { useScope } from '../api';
+import { removeAccountData } from './deviceActions';
 import { useDeviceDispatch, useDeviceSelector } from './deviceStoreHooks';
 
 /** JSON values by account id, then by `<organization>/<key>`. */
-type ScopedValues = Record<string, Record<string, unknown>>;
+export const scopedValuesSchema = v.record(v.string(), v.record(v.string(), v.unknown()));
+
+type ScopedValues = v.InferOutput<typeof scopedValuesSchema>;
 type SliceName = 'drafts' | 'preferences';
 
 interface ScopedValueUpdate {
@@ -12,9 +16,6 @@ interface ScopedValueUpdate {
   /** Undefined deletes the value. */
   value: unknown;
 }
-
-/** Dispatched at sign-out with the account id. Each slice deletes what it holds for the account. */
-export const removeAccountData = createAction<string>('device/removeAccountData');
 
 function createScopedValuesSlice<Name extends SliceName>(name: Name) {
   return createSlice({

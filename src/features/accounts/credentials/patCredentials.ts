@@ -1,11 +1,18 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Credentials } from '../../../shared/api';
+import type { SecretStore } from './secretStore';
 
-/** A PAT is sent as HTTP Basic with an empty user name, and cannot be refreshed. */
-export function createPatCredentials(token: Promise<string | null>): Credentials {
+/** A PAT is sent as HTTP Basic with an empty user name. */
+export function createPatCredentials(secretStore: SecretStore): Credentials {
+  async function getAuthorization(): Promise<string> {
+    return `Basic ${toBase64(utf8fromStringLoose(`:${await secretStore.readSecret()}`))}`;
+  }
+
   return {
-    getAuthorization: async () => `Basic ${toBase64(utf8fromStringLoose(`:${await token}`))}`,
-    refreshAuthorization: () => Promise.resolve(false),
+    getAuthorization,
+    // A PAT cannot be refreshed, but the user can have entered a new one since the request started.
+    refreshAuthorization: async rejectedAuthorization =>
+      rejectedAuthorization !== (await getAuthorization()),
   };
 }

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../../shared/navigation/routes';
-import { Button, Logo, ScrollContent } from '../../../shared/ui';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SignInChoices } from '../components/SignInChoices';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+export function WelcomeScreen() {
   const { t } = useTranslation('accounts');
 
   return (
-    <ScrollContent>
-      <Logo size={72} />
-      <Button label={t('useToken')} onPress={() => navigation.navigate('TokenSignIn')} />
-    </ScrollContent>
+    <SafeAreaView style={styles.screen}>
+      <SignInChoices title={t('welcome.title')} description={t('welcome.description')} />
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

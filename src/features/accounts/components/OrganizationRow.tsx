@@ -1,0 +1,41 @@
+import selectedIcon from '@iconify-icons/material-symbols/radio-button-checked';
+import unselectedIcon from '@iconify-icons/material-symbols/radio-button-unchecked';
+import { useTranslation } from 'react-i18next';
+import { Badge, Icon, Initials, ListRow } from '../../../shared/ui';
+import type { Organization } from '../model/account';
+
+interface OrganizationRowProps {
+  organization: Organization;
+  /** Defaults to the organization's name. */
+  accessibilityLabel?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OrganizationRow(props: OrganizationRowProps) {
+  const { organization, accessibilityLabel, isSelected, onPress } = props;
+  const { name, isTokenRejected } = organization;
+  const { t } = useTranslation('accounts');
+
+  return (
+    <ListRow
+      role="radio"
+      aria-label={accessibilityLabel ?? name}
+      aria-checked={isSelected}
+      accessibilityHint={isTokenRejected ? t('signInAgain') : undefined}
+      title={name}
+      leading={<Initials id={name} name={name} shape="tile" />}
+      trailing={
+        <>
+          {isTokenRejected && <Badge label={t('signInAgain')} tone="warning" />}
+          <Icon
+            source={isSelected ? selectedIcon : unselectedIcon}
+            size={22}
+            color={isSelected ? 'primary' : 'mutedText'}
+          />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

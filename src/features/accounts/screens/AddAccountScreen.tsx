@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../shared/ui';
+import { SignInChoices } from '../components/SignInChoices';
+
+export function AddAccountScreen() {
+  const { t } = useTranslation('accounts');
+
+  return (
+    <Screen title={t('addAccount')}>
+      <SignInChoices title={t('another.title')} description={t('another.description')} />
+    </Screen>
+  );
+}
