@@ -11,6 +11,9 @@ interface ChipProps {
   /** Names the filter for a screen reader when `label` shows only its value. */
   accessibilityLabel?: string;
   icon?: IconSource;
+  /** Takes the position of `icon`, for an avatar or a state dot. */
+  leading?: ReactNode;
+  disabled?: boolean;
   isActive?: boolean;
   /** Shows a chevron. */
   opensSheet?: boolean;
@@ -26,10 +29,12 @@ export function Chip(props: ChipProps) {
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-selected={isActive}
+      disabled={props.disabled}
       style={styles.target}
       onPress={() => onPress()}
     >
       <View style={[styles.chip, isActive && styles.active, opensSheet && styles.withChevron]}>
+        {props.leading}
         {icon && <Icon source={icon} size={16} color={iconColor} />}
         <Text
           variant="label"
