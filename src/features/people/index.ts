@@ -1,6 +1,10 @@
 export { readMyTeams, useListMyTeamsQuery, type MyTeam } from './api/teamsApi';
 export { CommentComposer } from './components/CommentComposer';
+export { CommentInput } from './components/CommentInput';
 export { CommentSheet } from './components/CommentSheet';
 export { CommentView } from './components/CommentView';
 export { IdentityPickerSheet } from './components/IdentityPickerSheet';
 export { Markdown } from './components/Markdown';
+export { useCommentDraft } from './hooks/useCommentDraft';
+export { useMentionNames } from './hooks/useMentionNames';
+export { decodeMentions, encodeMentions, type CommentDraft } from './model/mentions';

@@ -48,7 +48,7 @@ function createEngineConfig(colors: Colors): TRenderEngineConfig {
       h5: MINOR_HEADING,
       h6: MINOR_HEADING,
       p: BLOCK_MARGINS,
-      pre: BLOCK_MARGINS,
+      pre: { ...BLOCK_MARGINS, whiteSpace: 'pre' },
       table: { ...typography.bodySmall, ...BLOCK_MARGINS },
       th: BOLD,
       ol: LIST,

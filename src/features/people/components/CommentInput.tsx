@@ -15,6 +15,8 @@ import { MentionSuggestions } from './MentionSuggestions';
 interface CommentInputProps {
   project: string;
   draft: CommentDraft;
+  /** The accessible name. Defaults to "Comment". */
+  label?: string;
   placeholder?: string;
   autoFocus?: boolean;
   readOnly?: boolean;
@@ -26,7 +28,8 @@ interface CommentInputProps {
 
 /** A growing text field that suggests people after an `@`. */
 export function CommentInput(props: CommentInputProps) {
-  const { project, draft, placeholder, isExpanded, trailing, onChange, ...inputProps } = props;
+  const { project, draft, label, placeholder, isExpanded, trailing, onChange, ...inputProps } =
+    props;
   const { t } = useTranslation('comments');
   const styles = useStyles();
   const inputRef = useRef<NativeTextInput>(null);
@@ -55,7 +58,7 @@ export function CommentInput(props: CommentInputProps) {
           {...inputProps}
           ref={inputRef}
           multiline
-          aria-label={t('label')}
+          aria-label={label ?? t('label')}
           placeholder={placeholder ?? t('placeholder')}
           value={draft.text}
           style={[styles.input, isExpanded && styles.expanded, isFocused && styles.focused]}
@@ -81,6 +84,7 @@ const useStyles = defineStyles(colors => ({
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.outline,
+    backgroundColor: colors.surface,
     textAlignVertical: 'top',
   },
   expanded: { minHeight: 112 },
