@@ -1,3 +1,4 @@
+import { getFixtureBoardFields } from '../boards/boardRules';
 import { getFixtureTime, type Organization, type Project } from '../core/organizations';
 import { getPerson } from '../core/people';
 import { getIterationPath } from './classification';
@@ -80,6 +81,7 @@ function saveHistory(item: WorkItem, fixture: ItemFixture): void {
     };
     saveFields(fields, fixture.assignedTo ?? fixture.createdBy, change.daysAgo);
   }
+  Object.assign(item.fields, getFixtureBoardFields(project, item.id));
 }
 
 /** Links items that have no revision yet, so that the first revision of each holds its links. */

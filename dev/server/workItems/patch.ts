@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { applyBoardRules } from '../boards/boardRules';
 import type { Person } from '../core/people';
 import type { RouteContext } from '../core/routing';
 import { ServiceError } from '../core/serviceError';
@@ -72,6 +73,7 @@ export function applyPatch(
   const draft = { ...item, fields, relations: [...item.relations] };
   operations.forEach(operation => applyOperation(draft, operation));
   escapeChangedMarkdown(item, draft);
+  applyBoardRules(item.project, item.fields, fields);
   validateFields(item.project, fields, item.rev === 0);
   saveDraft(item, draft, person);
 }
