@@ -1,2 +1,18 @@
+export {
+  mapCommit,
+  mapFileChanges,
+  type ChangeResponse,
+  type CommitResponse,
+} from './api/commitMappers';
+export { useListRepositoriesQuery } from './api/repositoriesApi';
+export { BranchSheet } from './components/BranchSheet';
+export { CommitRow } from './components/CommitRow';
+export { DiffScreen } from './components/diff/DiffScreen';
+export { FileChangeRow } from './components/FileChangeRow';
+export { getShortCommitId, type Commit } from './model/commit';
+export type { DiffPosition } from './model/diff/diffRow';
+export type { FileChange } from './model/fileChange';
+export { getFileName } from './model/paths';
+export { getBranchName, type Repository } from './model/repository';
 export { repoScreens } from './routes';
 export { ReposTab } from './screens/ReposTab';

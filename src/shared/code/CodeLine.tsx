@@ -21,7 +21,7 @@ interface CodeLineProps {
   markerIcon?: IconSource;
   /** Set on a line that expands and collapses a group. */
   isExpanded?: boolean;
-  /** The name of a line that has `onPress`. */
+  /** Replaces the gutter and the text for a screen reader. */
   accessibilityLabel?: string;
   onPress?: () => void;
 }
@@ -79,7 +79,7 @@ export function CodeLine(props: CodeLineProps) {
 
   if (!onPress) {
     return (
-      <View accessible testID="code-line" style={lineStyle}>
+      <View accessible testID="code-line" aria-label={accessibilityLabel} style={lineStyle}>
         {content}
       </View>
     );

@@ -3,5 +3,5 @@ export { CodeLine } from './CodeLine';
 export { CodeSkeleton } from './CodeSkeleton';
 export { CodeViewer } from './CodeViewer';
 export { codeColors, lineTints, spanHighlights, type LineTint } from './palette';
-export { applySpanStyle, type CodeSpan, type TextRange } from './spans';
+export { applySpanStyle, MAX_LINE_LENGTH, type CodeSpan, type TextRange } from './spans';
 export { ViewportRow } from './ViewportRow';

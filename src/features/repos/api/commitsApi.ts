@@ -1,0 +1,90 @@
+import {
+  apiPath,
+  baseApi,
+  createPagingOptions,
+  createQueryFn,
+  syncListCache,
+  type HttpClient,
+  type Page,
+} from '../../../shared/api';
+import type { Commit } from '../model/commit';
+import type { FileChange } from '../model/fileChange';
+import type { BranchLocator, RepositoryLocator } from '../model/repository';
+import {
+  mapCommit,
+  mapFileChanges,
+  type ChangeResponse,
+  type CommitResponse,
+} from './commitMappers';
+
+const COMMIT_PAGE_SIZE = 50;
+const CHANGE_PAGE_SIZE = 1000;
+
+export interface CommitLocator extends RepositoryLocator {
+  commitId: string;
+}
+
+interface PageRequest<Argument> {
+  queryArg: Argument;
+  /** The number of records to skip. */
+  pageParam: number;
+}
+
+async function fetchCommits(client: HttpClient, request: PageRequest<BranchLocator>) {
+  const { project, repository, branch } = request.queryArg;
+  const responses = await client.getList<CommitResponse>(
+    apiPath`/${project}/_apis/git/repositories/${repository}/commits`,
+    {
+      params: {
+        'searchCriteria.itemVersion.version': branch,
+        'searchCriteria.includeUserImageUrl': true,
+        'searchCriteria.$top': COMMIT_PAGE_SIZE,
+        'searchCriteria.$skip': request.pageParam,
+      },
+    },
+  );
+  const isLastPage = responses.length < COMMIT_PAGE_SIZE;
+  return {
+    items: responses.map(mapCommit),
+    nextPageParam: isLastPage ? undefined : request.pageParam + COMMIT_PAGE_SIZE,
+  };
+}
+
+async function fetchCommit(client: HttpClient, { project, repository, commitId }: CommitLocator) {
+  const path = apiPath`/${project}/_apis/git/repositories/${repository}/commits/${commitId}`;
+  return mapCommit(await client.get<CommitResponse>(path));
+}
+
+async function fetchCommitChanges(client: HttpClient, request: PageRequest<CommitLocator>) {
+  const { project, repository, commitId } = request.queryArg;
+  const { changes = [] } = await client.get<{ changes?: ChangeResponse[] }>(
+    apiPath`/${project}/_apis/git/repositories/${repository}/commits/${commitId}/changes`,
+    { params: { top: CHANGE_PAGE_SIZE, skip: request.pageParam } },
+  );
+  const isLastPage = changes.length < CHANGE_PAGE_SIZE;
+  return {
+    items: mapFileChanges(changes),
+    nextPageParam: isLastPage ? undefined : request.pageParam + CHANGE_PAGE_SIZE,
+  };
+}
+
+export const commitsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listBranchCommits: build.infiniteQuery<Page<Commit, number>, BranchLocator, number>({
+      infiniteQueryOptions: createPagingOptions(0),
+      queryFn: createQueryFn(fetchCommits),
+      onQueryStarted: syncListCache,
+    }),
+    getCommit: build.query<Commit, CommitLocator>({ queryFn: createQueryFn(fetchCommit) }),
+    listCommitChanges: build.infiniteQuery<Page<FileChange, number>, CommitLocator, number>({
+      infiniteQueryOptions: createPagingOptions(0),
+      queryFn: createQueryFn(fetchCommitChanges),
+    }),
+  }),
+});
+
+export const {
+  useListBranchCommitsInfiniteQuery,
+  useGetCommitQuery,
+  useListCommitChangesInfiniteQuery,
+} = commitsApi;

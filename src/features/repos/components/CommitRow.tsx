@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../shared/hooks';
+import { useStackNavigation } from '../../../shared/navigation/routes';
+import { spacing } from '../../../shared/theme';
+import { Avatar, ListRow, Text } from '../../../shared/ui';
+import { getShortCommitId, splitCommitMessage, type Commit } from '../model/commit';
+import type { RepositoryLocator } from '../model/repository';
+
+interface CommitRowProps extends RepositoryLocator {
+  commit: Commit;
+}
+
+export function CommitRow({ project, repository, commit }: CommitRowProps) {
+  const { t } = useTranslation('repos');
+  const { formatRelativeTime } = useFormatters();
+  const navigation = useStackNavigation();
+  const { commitId, author, date } = commit;
+  const subject = splitCommitMessage(commit.comment).subject || t('commit.noMessage');
+  const byline = `${author.displayName} · ${formatRelativeTime(date)}`;
+
+  return (
+    <ListRow
+      aria-label={subject}
+      accessibilityHint={byline}
+      title={subject}
+      leading={<Avatar identity={author} />}
+      onPress={() => navigation.navigate('CommitDetail', { project, repository, commitId })}
+    >
+      <View style={styles.details}>
+        <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.byline}>
+          {byline}
+        </Text>
+        <Text variant="code" color="mutedText">
+          {getShortCommitId(commitId)}
+        </Text>
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  byline: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Notice, Section } from '../../../../shared/ui';
+import type { FileChange } from '../../model/fileChange';
+import type { RepositoryLocator } from '../../model/repository';
+import { BlobImage } from '../BlobImage';
+
+interface ImageDiffProps {
+  locator: RepositoryLocator;
+  change: FileChange;
+}
+
+export function ImageDiff({ locator, change }: ImageDiffProps) {
+  const { t } = useTranslation('repos');
+  const versions = [
+    { title: t('diff.before'), objectId: change.oldObjectId },
+    { title: t('diff.after'), objectId: change.newObjectId },
+  ];
+
+  return (
+    <>
+      <Notice message={t('diff.binary')} />
+      {versions.map(({ title, objectId }) =>
+        objectId ? (
+          <Section key={title} title={title}>
+            <BlobImage locator={locator} objectId={objectId} label={title} />
+          </Section>
+        ) : null,
+      )}
+    </>
+  );
+}

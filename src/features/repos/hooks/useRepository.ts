@@ -1,0 +1,9 @@
+import { useListRepositoriesQuery } from '../api/repositoriesApi';
+import type { Repository, RepositoryLocator } from '../model/repository';
+
+/** Returns the repository from the project's list, once that has loaded. */
+export function useRepository({ project, repository }: RepositoryLocator): Repository | undefined {
+  const { currentData } = useListRepositoriesQuery(project, { refetchOnMountOrArgChange: false });
+  const key = repository.toLowerCase();
+  return currentData?.find(({ id, name }) => id === key || name.toLowerCase() === key);
+}
