@@ -7,6 +7,7 @@ export {
 export { useListRepositoriesQuery } from './api/repositoriesApi';
 export { BranchSheet } from './components/BranchSheet';
 export { CommitRow } from './components/CommitRow';
+export { DiffExcerpt } from './components/diff/DiffExcerpt';
 export { DiffScreen } from './components/diff/DiffScreen';
 export { FileChangeRow } from './components/FileChangeRow';
 export { getShortCommitId, type Commit } from './model/commit';

@@ -30,6 +30,8 @@ export const repos = {
     lineCount_other: '{{count, number}} lines',
     copyContents: 'Copy contents',
     copyPath: 'Copy path',
+    tooLargeToCopy: 'Too large for the clipboard',
+    size: 'This file is {{size}}.',
     empty: 'This file is empty.',
     binary: "Binary files can't be shown",
     oversized: "Files over {{maxSize}} can't be shown",
@@ -39,6 +41,8 @@ export const repos = {
   commit: {
     title: 'Commit {{commitId}}',
     noMessage: 'No message',
+    today: 'Today',
+    yesterday: 'Yesterday',
     copyId: 'Copy commit ID',
     parent: 'Parent {{commitId}}',
     mergeNote: 'This is a merge. Its changes are compared with the first parent.',

@@ -31,6 +31,8 @@ export const repos: Translation<'repos'> = {
     lineCount_other: '{{count, number}} 行',
     copyContents: '复制内容',
     copyPath: '复制路径',
+    tooLargeToCopy: '内容过大，无法复制到剪贴板',
+    size: '此文件大小为 {{size}}。',
     empty: '此文件为空。',
     binary: '无法显示二进制文件',
     oversized: '无法显示超过 {{maxSize}} 的文件',
@@ -40,6 +42,8 @@ export const repos: Translation<'repos'> = {
   commit: {
     title: '提交 {{commitId}}',
     noMessage: '无提交说明',
+    today: '今天',
+    yesterday: '昨天',
     copyId: '复制提交 ID',
     parent: '父提交 {{commitId}}',
     mergeNote: '这是合并提交，更改是与第一个父提交比较得出的。',

@@ -1,70 +1,22 @@
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { defineStyles, typography } from '../theme';
+import { StyleSheet } from 'react-native';
 import { ChunkedList, type ChunkedListProps } from './ChunkedList';
-import { CodeLayoutContext, type CodeLayout } from './CodeLayoutContext';
+import { CodeSurface, type CodeSurfaceProps } from './CodeSurface';
 
-/** The advance width of every JetBrains Mono glyph, in em. */
-const CHARACTER_WIDTH_EM = 0.6;
-const MIN_GUTTER_DIGIT_COUNT = 2;
-
-interface CodeViewerProps<Row> extends ChunkedListProps<Row> {
-  /** Sizes the gutter. */
-  maxLineNumber: number;
-  /** When false, long lines scroll sideways. */
-  isWrapped: boolean;
-}
+type CodeViewerProps<Row> = ChunkedListProps<Row> &
+  Pick<CodeSurfaceProps, 'maxLineNumber' | 'isWrapped'>;
 
 /**
  * The virtualized viewer for logs, files and diffs. `renderRow` returns a `CodeLine` or a
  * `ViewportRow`, and runs only for rows near the viewport.
  */
 export function CodeViewer<Row>({ maxLineNumber, isWrapped, ...listProps }: CodeViewerProps<Row>) {
-  const styles = useStyles();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [viewportWidth, setViewportWidth] = useState(windowWidth);
-  // Grows with the lines that have been rendered, so that opening needs no pass over all rows.
-  const [maxLineWidth, setMaxLineWidth] = useState(0);
-  const scrollX = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event => scrollX.set(event.contentOffset.x));
-  const contentWidth = isWrapped ? viewportWidth : Math.max(viewportWidth, maxLineWidth);
-
-  const layout: CodeLayout = {
-    isWrapped,
-    characterWidth: typography.code.fontSize * fontScale * CHARACTER_WIDTH_EM,
-    gutterDigitCount: Math.max(String(maxLineNumber).length, MIN_GUTTER_DIGIT_COUNT),
-    viewportWidth,
-    scrollX,
-    reportLineWidth: width => {
-      if (width > maxLineWidth) {
-        setMaxLineWidth(currentWidth => Math.max(currentWidth, width));
-      }
-    },
-  };
-
   return (
-    <Animated.ScrollView
-      horizontal
-      bounces={false}
-      directionalLockEnabled
-      indicatorStyle="white"
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      style={styles.surface}
-      onScroll={handleScroll}
-      // A screen that is covered by another one can report a width of 0.
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width || viewportWidth)}
-    >
-      <View style={{ width: contentWidth }}>
-        <CodeLayoutContext value={layout}>
-          <ChunkedList {...listProps} />
-        </CodeLayoutContext>
-      </View>
-    </Animated.ScrollView>
+    <CodeSurface maxLineNumber={maxLineNumber} isWrapped={isWrapped} style={styles.surface}>
+      <ChunkedList {...listProps} />
+    </CodeSurface>
   );
 }
 
-const useStyles = defineStyles(colors => ({
-  surface: { flex: 1, backgroundColor: colors.codeBackground },
-}));
+const styles = StyleSheet.create({
+  surface: { flexGrow: 1, flexBasis: 0 },
+});

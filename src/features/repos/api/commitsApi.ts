@@ -7,9 +7,9 @@ import {
   type HttpClient,
   type Page,
 } from '../../../shared/api';
-import type { Commit } from '../model/commit';
+import type { Commit, CommitLocator } from '../model/commit';
 import type { FileChange } from '../model/fileChange';
-import type { BranchLocator, RepositoryLocator } from '../model/repository';
+import type { BranchLocator } from '../model/repository';
 import {
   mapCommit,
   mapFileChanges,
@@ -19,10 +19,6 @@ import {
 
 const COMMIT_PAGE_SIZE = 50;
 const CHANGE_PAGE_SIZE = 1000;
-
-export interface CommitLocator extends RepositoryLocator {
-  commitId: string;
-}
 
 interface PageRequest<Argument> {
   queryArg: Argument;

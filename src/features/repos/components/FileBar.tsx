@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../shared/theme';
-import { Toolbar } from '../../../shared/ui';
+import { defineStyles, spacing } from '../../../shared/theme';
 
 /** The line of facts above a file or a diff. */
 export function FileBar({ children }: { children: ReactNode }) {
-  return (
-    <Toolbar>
-      <View style={styles.row}>{children}</View>
-    </Toolbar>
-  );
+  const styles = useStyles();
+  return <View style={styles.bar}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 26,
+const useStyles = defineStyles(colors => ({
+  bar: {
+    minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,4 +1,5 @@
 import type { Identity } from '../../../shared/api';
+import type { RepositoryLocator } from './repository';
 
 const SHORT_COMMIT_ID_LENGTH = 8;
 
@@ -15,6 +16,10 @@ export interface Commit {
   committedDate: string;
   /** Absent in lists. */
   parentIds?: string[];
+}
+
+export interface CommitLocator extends RepositoryLocator {
+  commitId: string;
 }
 
 interface MessagePart {

@@ -13,7 +13,7 @@ interface DiffLineProps {
   diff: FileDiff;
   row: LineRow;
   highlighters: Record<DiffPosition['side'], Highlighter>;
-  onPress: ReviewProps['onLinePress'];
+  onPress?: ReviewProps['onLinePress'];
 }
 
 /** An added or a deleted file needs only one gutter. */

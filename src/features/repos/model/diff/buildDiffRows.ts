@@ -1,6 +1,6 @@
 import type { ChangeBlock } from './changeBlocks';
 import { createLineMask, getContextRanges } from './context';
-import type { DiffPosition, DiffRow, GapRow, LineRange } from './diffRow';
+import { isLineRow, type DiffPosition, type DiffRow, type GapRow, type LineRange } from './diffRow';
 import type { FileDiff, FileVersion } from './fileDiff';
 
 const MAX_DIFF_LINE_COUNT = 5000;
@@ -26,10 +26,8 @@ function insertAnnotations(rows: DiffRow[], annotatedLines: readonly DiffPositio
 
   for (const row of rows) {
     annotatedRows.push(row);
-    if ('oldLine' in row) {
+    if (isLineRow(row)) {
       addAnnotation('left', row.oldLine);
-    }
-    if ('newLine' in row) {
       addAnnotation('right', row.newLine);
     }
   }

@@ -30,6 +30,10 @@ export interface GapRow extends LineRange {
 export type DiffRow =
   LineRow | GapRow | { kind: 'missingNewline' } | { kind: 'annotation'; position: DiffPosition };
 
+export function isLineRow(row: DiffRow): row is LineRow {
+  return row.kind === 'context' || row.kind === 'added' || row.kind === 'deleted';
+}
+
 /** An unchanged line is on both sides, and is addressed by its right one. */
 export function getLinePosition({ oldLine = 0, newLine }: LineRow): DiffPosition {
   return newLine === undefined ? { side: 'left', line: oldLine } : { side: 'right', line: newLine };
@@ -37,15 +41,11 @@ export function getLinePosition({ oldLine = 0, newLine }: LineRow): DiffPosition
 
 /** Returns the index of the first row at `position`, or -1. */
 export function findRowIndex(rows: DiffRow[], { side, line }: DiffPosition): number {
-  return rows.findIndex(row => {
-    if (row.kind === 'gap' || row.kind === 'missingNewline') {
-      return false;
-    }
-    if (row.kind === 'annotation') {
-      return row.position.side === side && row.position.line === line;
-    }
-    return line === (side === 'left' ? row.oldLine : row.newLine);
-  });
+  return rows.findIndex(row =>
+    isLineRow(row)
+      ? line === (side === 'left' ? row.oldLine : row.newLine)
+      : row.kind === 'annotation' && row.position.side === side && row.position.line === line,
+  );
 }
 
 export function getPositionKey({ side, line }: DiffPosition): string {

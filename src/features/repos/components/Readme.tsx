@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../../shared/device';
+import { radii, spacing } from '../../../shared/theme';
+import { ErrorNotice, Panel, Section, Skeleton, SkeletonBlock } from '../../../shared/ui';
+import { useBlobQuery } from '../hooks/useBlobQuery';
+import { getFileName } from '../model/paths';
+import type { PathLocator } from '../model/repository';
+import { MarkdownDocument } from './MarkdownDocument';
+
+interface ReadmeProps {
+  locator: PathLocator;
+  objectId: string;
+}
+
+export function Readme({ locator, objectId }: ReadmeProps) {
+  const { currentData, error, isFetching, refetch } = useBlobQuery(locator, [objectId]);
+  const isOffline = useIsOffline();
+  const content = currentData?.[0];
+
+  if (content ? content.kind !== 'text' : isOffline) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <Section title={getFileName(locator.path)}>
+        {content?.kind === 'text' && (
+          <Panel style={styles.container}>
+            <MarkdownDocument locator={locator} text={content.text} />
+          </Panel>
+        )}
+        {!content && isFetching && (
+          <Skeleton>
+            <SkeletonBlock height={160} borderRadius={radii.md} />
+          </Skeleton>
+        )}
+        {!content && !isFetching && (
+          <ErrorNotice
+            error={error}
+            onRetry={() => {
+              void refetch();
+            }}
+          />
+        )}
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.lg },
+});
