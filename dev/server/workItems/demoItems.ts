@@ -2,6 +2,7 @@ import { getFixtureBoardFields } from '../boards/boardRules';
 import { getFixtureTime, type Organization, type Project } from '../core/organizations';
 import { getPerson } from '../core/people';
 import { getIterationPath } from './classification';
+import { createDemoRelations } from './detail/demoRelations';
 import { getFieldDefinition } from './fields';
 import { escapeMarkdown, mergeTags, parseFieldValue } from './fieldValues';
 import { readDescriptionFile, readItemFixtures, type ItemFixture } from './itemFixtures';
@@ -108,6 +109,7 @@ export function createDemoItems(organization: Organization): Map<number, WorkIte
   for (const { fixture, item } of entries) {
     addLinks(items, item, PARENT_LINK, fixture.parentId ? [fixture.parentId] : []);
     addLinks(items, item, RELATED_LINK, fixture.relatedIds ?? []);
+    item.relations.push(...createDemoRelations(item));
     item.markdownFields = hasMarkdownDescription(fixture) ? [getDescriptionField(fixture)] : [];
     item.mentionedPeople = new Set(fixture.mentions?.map(getPerson));
   }

@@ -1,5 +1,6 @@
 import type { Person } from '../core/people';
 import { ServiceError } from '../core/serviceError';
+import { createAttachmentRelation } from './detail/attachments';
 import {
   CHILD_LINK,
   createLink,
@@ -39,6 +40,12 @@ function resolveLink(source: WorkItem, request: RelationRequest): Relation {
   return createLink(request.rel, target);
 }
 
+function resolveResource({ project }: WorkItem, request: RelationRequest): Relation {
+  return request.rel === 'AttachedFile'
+    ? createAttachmentRelation(project, request.url)
+    : { attributes: {}, ...request };
+}
+
 /** Validates a relation that a patch adds to `source`, and returns its stored form. */
 export function resolveRelation(source: WorkItem, request: RelationRequest): Relation {
   if (!isWorkItemLink(request) && !RESOURCE_RELS.includes(request.rel)) {
@@ -47,7 +54,7 @@ export function resolveRelation(source: WorkItem, request: RelationRequest): Rel
   }
   const relation = isWorkItemLink(request)
     ? resolveLink(source, request)
-    : { attributes: {}, ...request };
+    : resolveResource(source, request);
   if (source.relations.some(existing => isSameRelation(existing, relation))) {
     throw new ServiceError(400, 'RelationAlreadyExistsException', 'Relation already exists.');
   }
