@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useScope } from '../../../shared/api';
 import { QueryList, Screen, SearchField, Toolbar } from '../../../shared/ui';
 import { matchesSearch } from '../../../shared/utils/matchesSearch';
+import { OrganizationSwitcher, SettingsButton } from '../../accounts';
 import { useListProjectsQuery } from '../api/projectsApi';
 import { ProjectRow } from '../components/ProjectRow';
 
@@ -15,7 +16,11 @@ export function ProjectsScreen() {
   const projects = projectsQuery.currentData?.filter(({ name }) => matchesSearch(name, searchText));
 
   return (
-    <Screen title={organization}>
+    <Screen
+      title={organization}
+      headerTitle={<OrganizationSwitcher />}
+      headerRight={<SettingsButton />}
+    >
       <Toolbar>
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </Toolbar>
