@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import { get, type IncomingMessage, type ServerResponse } from 'node:http';
 import { basename, join } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
@@ -58,9 +58,12 @@ async function startPreview() {
   await runServer(config, { host: '127.0.0.1', unstable_extraMiddleware: [servePages] });
 
   console.log('Bundling the preview. The first run takes about a minute.');
-  const response = await fetch(PREVIEW_URL + TEMPLATE_VALUES.bundlePath);
-  await response.arrayBuffer();
-  console.log(response.ok ? `Preview ready at ${PREVIEW_URL}` : 'The preview bundle failed.');
+  // Not `fetch`, which gives up on a response after five minutes.
+  get(PREVIEW_URL + TEMPLATE_VALUES.bundlePath, response => {
+    response.resume();
+    const isReady = response.statusCode === 200;
+    console.log(isReady ? `Preview ready at ${PREVIEW_URL}` : 'The preview bundle failed.');
+  });
 }
 
 void startPreview();
