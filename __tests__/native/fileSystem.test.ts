@@ -52,6 +52,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
 const PATH = 'downloads/maya/100% 计划 #1.pdf';
 const ABSOLUTE_PATH = `/cache/${PATH}`;
 const URI = 'file:///cache/downloads/maya/100%25%20%E8%AE%A1%E5%88%92%20%231.pdf';
+const ATTACHMENT_URL = 'https://dev.azure.com/northwind/Mobile%20Apps/_apis/wit/attachments/1';
 const JOB_ID = 7;
 
 const cookieJar = new Set();
@@ -78,8 +79,7 @@ function mockPendingJob() {
   });
 }
 
-function startDownload({ signal } = new AbortController()) {
-  const url = 'https://dev.azure.com/northwind/_apis/wit/attachments/1';
+function startDownload({ url = ATTACHMENT_URL, signal = new AbortController().signal } = {}) {
   return fileSystem.downloadFile({ url, headers: {}, path: PATH, signal, onProgress: jest.fn() });
 }
 
@@ -154,6 +154,15 @@ test('discards the sign-in page that comes with status 203', async () => {
   expect(mockFiles.size).toBe(0);
 });
 
+test('encodes only the characters of a URL that are not yet encoded', async () => {
+  mockResponse(200, 'body');
+
+  await startDownload({ url: `${ATTACHMENT_URL}?fileName=图 [1].png` });
+
+  const [{ fromUrl }] = downloadFile.mock.lastCall;
+  expect(fromUrl).toBe(`${ATTACHMENT_URL}?fileName=%E5%9B%BE%20%5B1%5D.png`);
+});
+
 test('keeps no cookie from a download', async () => {
   mockResponse(200, 'body');
 
@@ -165,7 +174,7 @@ test('keeps no cookie from a download', async () => {
 test('stops an aborted job without waiting for the library', async () => {
   const controller = new AbortController();
   const pendingJob = mockPendingJob();
-  const download = startDownload(controller);
+  const download = startDownload({ signal: controller.signal });
   await pendingJob;
 
   controller.abort();
@@ -176,7 +185,7 @@ test('stops an aborted job without waiting for the library', async () => {
 
 test('starts no job after an abort', async () => {
   const controller = new AbortController();
-  const download = startDownload(controller);
+  const download = startDownload({ signal: controller.signal });
 
   controller.abort();
 

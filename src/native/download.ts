@@ -6,6 +6,9 @@ import { clearCookies } from './cookies';
 const NATIVE_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_MS = 1000;
 
+/** An image's `src` can hold an unencoded file name, which iOS 16 and earlier cannot parse. */
+const INVALID_URL_CHARACTERS_PATTERN = /[^\w.~:/?#@!$&'()*+,;=%-]+/g;
+
 function runDownloadJob({ url, headers, signal, onProgress }: DownloadRequest, toFile: string) {
   return new Promise<number>((resolve, reject) => {
     if (signal.aborted) {
@@ -13,7 +16,7 @@ function runDownloadJob({ url, headers, signal, onProgress }: DownloadRequest, t
       return;
     }
     const { jobId, promise } = downloadFile({
-      fromUrl: url,
+      fromUrl: url.replace(INVALID_URL_CHARACTERS_PATTERN, encodeURIComponent),
       toFile,
       headers,
       cacheable: false,
