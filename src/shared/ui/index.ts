@@ -8,6 +8,7 @@ export { Divider } from './Divider';
 export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FLOATING_BUTTON_CLEARANCE_DP, FloatingButton } from './FloatingButton';
+export { FormContent } from './FormContent';
 export { FormField } from './FormField';
 export { HeaderTitle } from './HeaderTitle';
 export { Icon, type IconSource } from './Icon';
