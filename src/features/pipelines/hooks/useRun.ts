@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { useApiDispatch } from '../../../shared/api';
+import { usePolling } from '../../../shared/hooks';
+import { selectListedRun, useGetRunQuery, type RunsApiState } from '../api/runsApi';
+import { getRunChangeTags, taggedApi } from '../api/tags';
+import { useGetRunTimelineQuery } from '../api/timelineApi';
+import { isRunActive } from '../model/run';
+import type { TimelineReference } from '../model/timeline';
+import { POLL_INTERVAL_MS, useRunPolling } from './useRunPolling';
+
+/** Loads a run and its timeline in parallel, and polls both until the run completes. */
+export function useRun(reference: TimelineReference) {
+  const { project, runId } = reference;
+  const dispatch = useApiDispatch();
+  const runQuery = useGetRunQuery({ project, runId });
+  const timelineQuery = useGetRunTimelineQuery(reference);
+  const listedRun = useSelector((state: RunsApiState) => selectListedRun(state, runId));
+  const run = runQuery.currentData ?? listedRun;
+  const isActive = isRunActive(run);
+  const differsFromList = listedRun !== undefined && listedRun.status !== run?.status;
+
+  usePolling(runQuery, POLL_INTERVAL_MS, isActive);
+  useRunPolling(timelineQuery, isActive);
+
+  useEffect(() => {
+    if (differsFromList) {
+      dispatch(taggedApi.util.invalidateTags(getRunChangeTags({ runId })));
+    }
+  }, [differsFromList, dispatch, runId]);
+
+  return { run, isActive, runQuery, timelineQuery };
+}

@@ -1,0 +1,52 @@
+import type { TextRange } from '../../../../shared/code/spans';
+import { stripAnsi, stripPrefixes } from './logLine';
+import { findLineIndexes, splitText, type SplitText } from './splitText';
+
+const MAX_MATCHES_PER_LINE = 100;
+
+/** The first search of a log builds its index, so opening a log does not pay for it. */
+const searchIndexByLog = new WeakMap<SplitText, SplitText>();
+
+/** Keeps offsets valid: U+0130 is the one character whose lower case is longer than itself. */
+function foldCase(text: string): string {
+  return text.replaceAll('\u0130', 'i').toLowerCase();
+}
+
+/**
+ * Returns the indexes of the lines whose displayed content contains `searchTerm`, ignoring case.
+ * Timestamps, markers and colour codes do not match.
+ */
+export function searchLog(log: SplitText, searchTerm: string): number[] {
+  if (searchTerm === '') {
+    return [];
+  }
+  const searchIndex =
+    searchIndexByLog.get(log) ?? splitText(foldCase(stripAnsi(stripPrefixes(log.text))));
+  searchIndexByLog.set(log, searchIndex);
+  return findLineIndexes(searchIndex, foldCase(searchTerm));
+}
+
+/** Returns the first occurrences of `searchTerm` in `text`, ignoring case. */
+export function findMatchRanges(text: string, searchTerm: string): TextRange[] {
+  const foldedText = foldCase(text);
+  const foldedTerm = foldCase(searchTerm);
+  const ranges: TextRange[] = [];
+  let start = searchTerm === '' ? -1 : foldedText.indexOf(foldedTerm);
+
+  while (start !== -1 && ranges.length < MAX_MATCHES_PER_LINE) {
+    const end = start + foldedTerm.length;
+    ranges.push({ start, end });
+    start = foldedText.indexOf(foldedTerm, end);
+  }
+  return ranges;
+}
+
+/** Returns the first of the ascending `lineIndexes` after `currentIndex`, wrapping around. */
+export function findNextIndex(lineIndexes: number[], currentIndex: number): number | undefined {
+  return lineIndexes.find(lineIndex => lineIndex > currentIndex) ?? lineIndexes[0];
+}
+
+/** Returns the last of the ascending `lineIndexes` before `currentIndex`, wrapping around. */
+export function findPreviousIndex(lineIndexes: number[], currentIndex: number): number | undefined {
+  return lineIndexes.findLast(lineIndex => lineIndex < currentIndex) ?? lineIndexes.at(-1);
+}
