@@ -56,29 +56,32 @@ function resolveSourceVersion({ project, repository }: Definition, sourceBranch:
   return sourceVersion;
 }
 
+function matchesFilters(run: Run, query: Partial<Record<string, string>>): boolean {
+  const isListed = (list: string | undefined, value: unknown) =>
+    !list || list.split(',').includes(String(value));
+  return (
+    isListed(query.definitions, run.definition.id) &&
+    isListed(query.statusFilter, run.status) &&
+    isListed(query.resultFilter, run.result) &&
+    (!query.branchName || query.branchName === run.sourceBranch) &&
+    (!query.requestedFor || query.requestedFor === run.requestedFor.id) &&
+    (!query.minTime || Date.parse(query.minTime) <= run.queuedAt)
+  );
+}
+
 function filterRuns(context: RouteContext): Run[] {
-  const {
-    definitions,
-    branchName,
-    statusFilter,
-    resultFilter,
-    maxBuildsPerDefinition,
-    queryOrder,
-  } = context.req.query();
+  const query = context.req.query();
   const countByDefinition = new Map<Definition, number>();
   const runs = listRuns(getProject(context))
-    .filter(run => !definitions || definitions.split(',').includes(String(run.definition.id)))
-    .filter(run => !branchName || run.sourceBranch === branchName)
-    .filter(run => !statusFilter || run.status === statusFilter)
-    .filter(run => !resultFilter || run.result === resultFilter)
+    .filter(run => matchesFilters(run, query))
     .filter(({ definition }) => {
       const count = (countByDefinition.get(definition) ?? 0) + 1;
       countByDefinition.set(definition, count);
-      return count <= Number(maxBuildsPerDefinition ?? Infinity);
+      return count <= Number(query.maxBuildsPerDefinition ?? Infinity);
     });
 
   // The default order puts unfinished runs last.
-  return queryOrder === 'queueTimeDescending'
+  return query.queryOrder === 'queueTimeDescending'
     ? runs
     : runs.sort((left, right) => (right.finishedAt ?? 0) - (left.finishedAt ?? 0));
 }
