@@ -1,4 +1,4 @@
-import { toList } from '../core/paging';
+import { getOffsetPage, toList } from '../core/paging';
 import {
   createRouter,
   getOrganization,
@@ -54,6 +54,15 @@ export const itemRoutes = createRouter();
 itemRoutes.on('GET', ITEM_PATHS, context =>
   context.json(toWorkItemResponse(getWorkItem(context), { expand: context.req.query('$expand') })),
 );
+
+itemRoutes.get(`${PROJECT_API}/wit/workItems/:workItemId/revisions`, context => {
+  const item = getWorkItem(context);
+  const revisionsByRev = new Map(item.revisions.map(revision => [revision.rev, revision]));
+  const revisions = getOffsetPage(context, [...revisionsByRev.values()]);
+  return context.json(
+    toList(revisions.map(revision => toWorkItemResponse({ ...item, ...revision }))),
+  );
+});
 
 itemRoutes.on('POST', BATCH_PATHS, async context => {
   const request = await context.req.json<BatchRequest>();

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
+import { WorkItemEditorScreen } from './editor/screens/WorkItemEditorScreen';
 
 declare module '../../shared/navigation/routes' {
   interface Routes {
@@ -11,8 +12,11 @@ declare module '../../shared/navigation/routes' {
       areaPath?: string;
       iterationPath?: string;
       parentId?: number;
+      isAssignedToMe?: boolean;
     };
   }
 }
 
-export const workItemScreens: ScreenDefinitions = {};
+export const workItemScreens: ScreenDefinitions = {
+  WorkItemEditor: { component: WorkItemEditorScreen, options: { animation: 'slide_from_bottom' } },
+};

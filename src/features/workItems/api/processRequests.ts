@@ -1,5 +1,6 @@
 import { apiPath, type HttpClient } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
+import { FIELD } from '../model/fieldNames';
 import type {
   FieldDataType,
   FieldDefinition,
@@ -13,6 +14,7 @@ interface TypeResponse {
   color?: string;
   icon?: { id: string };
   isDisabled?: boolean;
+  fields?: { referenceName: string }[];
   states?: WorkItemState[];
   /** The empty key lists the state of a new item. */
   transitions?: Record<string, { to: string }[]>;
@@ -88,6 +90,7 @@ function mapColor(color: string | undefined): string | undefined {
 
 function mapType(response: TypeResponse, allCategories: CategoryResponse[]): WorkItemType {
   const { name, states = [], transitions = {} } = response;
+  const hasReproSteps = response.fields?.some(field => field.referenceName === FIELD.reproSteps);
   const categories = allCategories
     .filter(({ workItemTypes }) => workItemTypes.some(type => type.name === name))
     .map(({ referenceName }) => referenceName);
@@ -98,6 +101,7 @@ function mapType(response: TypeResponse, allCategories: CategoryResponse[]): Wor
     iconId: response.icon?.id,
     isCreatable: !response.isDisabled && !categories.includes('Microsoft.HiddenCategory'),
     categories,
+    descriptionField: hasReproSteps ? FIELD.reproSteps : FIELD.description,
     states: states.map(state => ({ ...state, color: mapColor(state.color) })),
     initialState: transitions['']?.[0]?.to,
     transitions: Object.fromEntries(

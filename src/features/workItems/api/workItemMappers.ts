@@ -18,6 +18,7 @@ interface CoreFieldsResponse extends FieldsResponse {
   [FIELD.remainingWork]?: number;
   [FIELD.parent]?: number;
   [FIELD.tags]?: string;
+  [FIELD.changedBy]?: IdentityResponse;
   [FIELD.changedDate]: string;
 }
 

@@ -1,4 +1,4 @@
-import { apiPath, getWebUrl, type HttpClient, type OperationContext } from '../../../shared/api';
+import { apiPath, getWebUrl, type HttpClient } from '../../../shared/api';
 import { FIELD } from '../model/fieldNames';
 import type { FieldChanges, WorkItemDetail } from '../model/workItem';
 import { mapWorkItemDetail, type WorkItemResponse } from './workItemMappers';
@@ -18,22 +18,16 @@ export interface WorkItemUpdate extends WorkItemRef {
   operations?: PatchOperation[];
 }
 
-export interface NewWorkItem {
-  project: string;
-  type: string;
-  fields: FieldChanges;
-  parentId?: number;
-}
-
-const PARENT_LINK = 'System.LinkTypes.Hierarchy-Reverse';
-
-const WRITE_OPTIONS = {
+export const WRITE_OPTIONS = {
   headers: { 'Content-Type': 'application/json-patch+json' },
   params: { $expand: 'all' },
 };
 
 /** On tags, `add` merges with the item's current tags, and `replace` overwrites them. */
-function toFieldOperations(fields: FieldChanges, tagsOp: 'add' | 'replace'): PatchOperation[] {
+export function toFieldOperations(
+  fields: FieldChanges,
+  tagsOp: 'add' | 'replace',
+): PatchOperation[] {
   return Object.entries(fields).map(([name, value]) => {
     const path = `/fields/${name}`;
     if (value === null) {
@@ -62,20 +56,6 @@ export async function patchWorkItem(
   const response = await client.patch<WorkItemResponse>(
     getWorkItemPath(ref),
     [...revisionTests, ...toFieldOperations(fields, 'replace'), ...operations],
-    WRITE_OPTIONS,
-  );
-  return mapWorkItemDetail(response);
-}
-
-export async function postWorkItem(
-  client: HttpClient,
-  { project, type, fields, parentId }: NewWorkItem,
-  { scope }: OperationContext,
-): Promise<WorkItemDetail> {
-  const links = parentId ? [createLinkOperation(scope.organization, PARENT_LINK, parentId)] : [];
-  const response = await client.post<WorkItemResponse>(
-    apiPath`/${project}/_apis/wit/workitems/$${type}`,
-    [...toFieldOperations(fields, 'add'), ...links],
     WRITE_OPTIONS,
   );
   return mapWorkItemDetail(response);

@@ -7,13 +7,10 @@ import {
   type OperationContext,
 } from '../../../shared/api';
 import type { WorkItemDetail } from '../model/workItem';
+import { createWorkItem, type NewWorkItem } from './createWorkItem';
+import { updateWorkItem } from './updateWorkItem';
 import { fetchWorkItem, type WorkItemRef } from './workItemRequests';
-import {
-  patchWorkItem,
-  postWorkItem,
-  type NewWorkItem,
-  type WorkItemUpdate,
-} from './workItemWrites';
+import type { WorkItemUpdate } from './workItemWrites';
 
 type WorkItemTag = TagDescription<'WorkItem' | 'WorkItemList'>;
 
@@ -55,13 +52,13 @@ export const { useGetWorkItemQuery, useCreateWorkItemMutation, useUpdateWorkItem
   workItemsApi.injectEndpoints({
     endpoints: build => ({
       createWorkItem: build.mutation<WorkItemDetail, NewWorkItem>({
-        queryFn: createSaveFn(postWorkItem),
+        queryFn: createSaveFn(createWorkItem),
         invalidatesTags: invalidateOnSuccess(({ parentId }): WorkItemTag[] =>
           parentId ? ['WorkItemList', { type: 'WorkItem', id: parentId }] : ['WorkItemList'],
         ),
       }),
       updateWorkItem: build.mutation<WorkItemDetail, WorkItemUpdate>({
-        queryFn: createSaveFn(patchWorkItem),
+        queryFn: createSaveFn(updateWorkItem),
         // A link operation also changes the item at the other end.
         invalidatesTags: invalidateOnSuccess(({ workItemId, operations }): WorkItemTag[] => [
           'WorkItemList',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../shared/ui';
 import { PROCESS_QUERY_OPTIONS, useListWorkItemTypesQuery } from '../api/processApi';
 import { getAllowedStates } from '../model/process';
-import { StateDot } from './StateLabel';
+import { toStateOption } from './options';
 
 interface StateSheetProps {
   project: string;
@@ -23,7 +23,7 @@ export function StateSheet({ project, type, state, selectedState, ...props }: St
   const options = typesQuery.currentData
     ?.filter(({ name }) => name === type)
     .flatMap(workItemType => getAllowedStates(workItemType, state))
-    .map(({ name, color }) => ({ value: name, label: name, leading: <StateDot color={color} /> }));
+    .map(toStateOption);
 
   return (
     <OptionSheet

@@ -9,6 +9,8 @@ export const FIELD = {
   iterationPath: 'System.IterationPath',
   parent: 'System.Parent',
   tags: 'System.Tags',
+  createdDate: 'System.CreatedDate',
+  changedBy: 'System.ChangedBy',
   changedDate: 'System.ChangedDate',
   description: 'System.Description',
   reproSteps: 'Microsoft.VSTS.TCM.ReproSteps',

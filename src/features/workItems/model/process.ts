@@ -15,6 +15,8 @@ export interface WorkItemType {
   isCreatable: boolean;
   /** Such as `Microsoft.TaskCategory`. */
   categories: string[];
+  /** The reference name of the main text. A Bug has Repro Steps in place of Description. */
+  descriptionField: string;
   states: WorkItemState[];
   /** The only state that the service accepts for a new item. */
   initialState?: string;

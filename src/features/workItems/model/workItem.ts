@@ -1,5 +1,7 @@
 import type { Identity } from '../../../shared/api';
 
+export const MAX_TITLE_LENGTH = 255;
+
 export type FieldValue = string | number | boolean | Identity;
 
 /** Values by field reference name. An empty field is absent. */

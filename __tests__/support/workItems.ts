@@ -1,0 +1,47 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getPerson } from '../../dev/server/core/people';
+import { listWorkItems } from '../../dev/server/workItems/store';
+import { saveRevision } from '../../dev/server/workItems/workItem';
+import { launchApp, openProjectTab, pressButton, pressControl } from './app';
+
+export const GIFT_CARD_STORY = 'Pay with a gift card at checkout';
+export const ROUNDING_BUG = 'Cart total is one cent off with a percentage discount';
+
+export const CREATE_REQUEST = { method: 'POST', pathPattern: '/workitems/\\$' };
+export const UPDATE_REQUEST = { method: 'PATCH', pathPattern: '/workitems/\\d' };
+
+export async function openWorkTab({ dataset = 'demo', project = 'Storefront' } = {}) {
+  const app = await launchApp({ dataset });
+  await openProjectTab('Work', project);
+
+  /** Returns the fake server's items that have `title`. */
+  function findStoredItems(title) {
+    const items = listWorkItems(app.server.getProject(project));
+    return items.filter(({ fields }) => fields['System.Title'] === title);
+  }
+
+  return {
+    ...app,
+    findStoredItems,
+    getStoredFields: title => findStoredItems(title)[0].fields,
+    /** Saves a revision as if the person `alias` had made it in another client. */
+    saveRemoteRevision: (title, alias, fields) =>
+      saveRevision(findStoredItems(title)[0], { fields }, getPerson(alias)),
+  };
+}
+
+/** Opens the sheet of a chip or a form field, and selects one of its options. */
+export async function selectOption(controlName, optionName) {
+  await pressButton(controlName);
+  await pressControl('radio', optionName);
+  await waitFor(() => expect(screen.queryAllByRole('radio').length).toBe(0));
+}
+
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function saveAndWaitForDetail() {
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Edit' });
+}

@@ -1,6 +1,0 @@
-import type { ProjectTabProps } from '../../../shared/navigation/routes';
-import { ListSkeleton } from '../../../shared/ui';
-
-export function WorkTab({ project }: ProjectTabProps) {
-  return <ListSkeleton key={project} />;
-}
