@@ -1,3 +1,4 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
+import { sprintScreens } from '../sprints';
 
-export const boardScreens: ScreenDefinitions = {};
+export const boardScreens: ScreenDefinitions = sprintScreens;

@@ -1,1 +1,22 @@
-export const boards = {};
+export const boards = {
+  board: 'Board',
+  sprints: 'Sprints',
+  noBoards: 'This team has hidden all of its boards.',
+  addCard: 'New card',
+  emptyColumn: 'No cards',
+  truncated: 'This column has more cards. Find them in Work.',
+  limit: 'WIP {{cardCount}} of {{itemLimit}}',
+  halves: { doing: '{{name}} · Doing', done: '{{name}} · Done' },
+  defaultLane: 'Default lane',
+  points_one: '{{count}} point',
+  points_other: '{{count}} points',
+  moveToColumn: 'Move to column',
+  moveToLane: 'Move to lane',
+  filter: {
+    assignee: 'Assignee',
+    anyAssignee: 'Anyone',
+    type: 'Type',
+    anyType: 'All types',
+    noMatches: 'Nothing matches these filters.',
+  },
+};

@@ -1,0 +1,14 @@
+import { createQueryFn, syncListCache } from '../../../shared/api';
+import { workItemsApi } from '../../workItems';
+import type { Board } from '../model/board';
+import { fetchBoard, type BoardRequest } from './boardRequests';
+
+export const { useGetBoardQuery } = workItemsApi.injectEndpoints({
+  endpoints: build => ({
+    getBoard: build.query<Board, BoardRequest>({
+      queryFn: createQueryFn(fetchBoard),
+      onQueryStarted: syncListCache,
+      providesTags: ['WorkItemList'],
+    }),
+  }),
+});

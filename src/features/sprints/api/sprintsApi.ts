@@ -1,0 +1,63 @@
+import { createQueryFn, syncListCache } from '../../../shared/api';
+import { workItemsApi } from '../../workItems';
+import type { DayTotals } from '../model/burndown';
+import type { Iteration, Sprint } from '../model/sprint';
+import type { SprintCapacity, StandUpHistory } from '../model/standUp';
+import type { Team, TeamRef, TeamSettings } from '../model/team';
+import { fetchIterations, fetchSprintCapacity, type IterationRef } from './iterationRequests';
+import {
+  fetchBurndownHistory,
+  fetchSprintItems,
+  fetchStandUpHistory,
+  type BurndownRequest,
+  type SprintItems,
+  type StandUpRequest,
+} from './sprintRequests';
+import { fetchTeams, fetchTeamSettings } from './teamRequests';
+
+/** Hook options for the burndown's past days, which never change. */
+export const HISTORY_QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
+
+// Work item queries take the team's settings as an argument. They start at once from the cached
+// settings, and run again if the fresh settings differ.
+export const {
+  useListProjectTeamsQuery,
+  useGetTeamSettingsQuery,
+  useListTeamIterationsQuery,
+  useGetSprintItemsQuery,
+  useGetSprintCapacityQuery,
+  useGetBurndownHistoryQuery,
+  useGetStandUpHistoryQuery,
+} = workItemsApi.injectEndpoints({
+  endpoints: build => ({
+    listProjectTeams: build.query<Team[], string>({
+      queryFn: createQueryFn(fetchTeams),
+      onQueryStarted: syncListCache,
+    }),
+    getTeamSettings: build.query<TeamSettings, TeamRef>({
+      queryFn: createQueryFn(fetchTeamSettings),
+      onQueryStarted: syncListCache,
+    }),
+    listTeamIterations: build.query<Iteration[], TeamRef>({
+      queryFn: createQueryFn(fetchIterations),
+      onQueryStarted: syncListCache,
+    }),
+    getSprintItems: build.query<SprintItems, Sprint>({
+      queryFn: createQueryFn(fetchSprintItems),
+      onQueryStarted: syncListCache,
+      providesTags: ['WorkItemList'],
+    }),
+    getSprintCapacity: build.query<SprintCapacity, IterationRef>({
+      queryFn: createQueryFn(fetchSprintCapacity),
+      onQueryStarted: syncListCache,
+    }),
+    getBurndownHistory: build.query<DayTotals[], BurndownRequest>({
+      queryFn: createQueryFn(fetchBurndownHistory),
+      onQueryStarted: syncListCache,
+    }),
+    getStandUpHistory: build.query<StandUpHistory, StandUpRequest>({
+      queryFn: createQueryFn(fetchStandUpHistory),
+      onQueryStarted: syncListCache,
+    }),
+  }),
+});

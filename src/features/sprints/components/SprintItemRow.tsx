@@ -1,0 +1,76 @@
+import moreIcon from '@iconify-icons/material-symbols/more-horiz';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { defineStyles, MIN_TOUCH_TARGET_DP, radii, spacing } from '../../../shared/theme';
+import { IconButton, Text, Touchable } from '../../../shared/ui';
+import { WorkItemRow, type WorkItem } from '../../workItems';
+import { tracksRemainingWork } from '../model/sprint';
+import type { TeamSettings } from '../model/team';
+
+export interface SprintItemActions {
+  onOpenMenu: (workItem: WorkItem) => void;
+  onEditRemainingWork: (workItem: WorkItem) => void;
+}
+
+interface SprintItemRowProps extends SprintItemActions {
+  team: TeamSettings;
+  workItem: WorkItem;
+  /** Further lines below the id and the state. */
+  children?: ReactNode;
+}
+
+export function SprintItemRow(props: SprintItemRowProps) {
+  const { team, workItem, children, onOpenMenu, onEditRemainingWork } = props;
+  const { t } = useTranslation('sprints');
+  const styles = useStyles();
+  const { id, remainingWork = 0 } = workItem;
+
+  return (
+    <View style={styles.row}>
+      <WorkItemRow workItem={workItem} trailing={null} style={styles.workItem}>
+        {children}
+      </WorkItemRow>
+      {tracksRemainingWork(workItem, team) && (
+        <Touchable
+          aria-label={t('remainingWork.edit', { id, hours: remainingWork })}
+          style={styles.hoursTarget}
+          onPress={() => onEditRemainingWork(workItem)}
+        >
+          <Text variant="label" color={remainingWork ? 'text' : 'mutedText'} style={styles.hours}>
+            {t('hours', { hours: remainingWork })}
+          </Text>
+        </Touchable>
+      )}
+      <IconButton
+        icon={moreIcon}
+        label={t('actions.open', { id })}
+        color="mutedText"
+        onPress={() => onOpenMenu(workItem)}
+      />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xxs,
+    backgroundColor: colors.surface,
+  },
+  workItem: { flex: 1, paddingRight: spacing.sm },
+  hoursTarget: {
+    minWidth: MIN_TOUCH_TARGET_DP,
+    minHeight: MIN_TOUCH_TARGET_DP,
+    justifyContent: 'center',
+  },
+  hours: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    textAlign: 'center',
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,12 @@
+export { buildTeamWiql } from './api/teamWiql';
+export { AssigneeLabel } from './components/AssigneeLabel';
+export { PlanningMenu, type SheetAction } from './components/PlanningMenu';
+export { SprintList } from './components/SprintList';
+export { TeamChip } from './components/TeamChip';
+export { TeamView } from './components/TeamView';
+export { usePlanningMenu, type PlanningMenuState } from './hooks/usePlanningMenu';
+export { useTeamSelection, type TeamSelection } from './hooks/useTeamSelection';
+export { useWorkItemSaves, type SaveFields } from './hooks/useWorkItemSaves';
+export { isBlockedLabel, listDistinctPeople } from './model/standUp';
+export { listStates, type BacklogLevel, type TeamSettings } from './model/team';
+export { sprintScreens } from './routes';
