@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
+import { detailScreens } from './detail/routes';
 import { WorkItemEditorScreen } from './editor/screens/WorkItemEditorScreen';
 
 declare module '../../shared/navigation/routes' {
@@ -18,5 +19,6 @@ declare module '../../shared/navigation/routes' {
 }
 
 export const workItemScreens: ScreenDefinitions = {
+  ...detailScreens,
   WorkItemEditor: { component: WorkItemEditorScreen, options: { animation: 'slide_from_bottom' } },
 };

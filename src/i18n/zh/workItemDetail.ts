@@ -1,3 +1,77 @@
 import type { Translation } from '../types';
 
-export const workItemDetail: Translation<'workItemDetail'> = {};
+export const workItemDetail: Translation<'workItemDetail'> = {
+  updated: '更新于 {{time}}',
+  reload: '重新加载',
+  offline: { message: '其余内容需要联网', description: '恢复联网后将加载描述、链接和评论。' },
+  fields: {
+    createdBy: '创建者（{{date}}）',
+    yes: '是',
+    no: '否',
+  },
+  attachments: {
+    title: '附件',
+    add: '添加附件',
+    sources: { camera: '相机', library: '照片图库', files: '文件' },
+    progress: '正在上传 · {{percent}}%，共 {{size}}',
+    cancel: '取消上传',
+    notAttached: '未能添加',
+    tooLarge: '每个附件不能超过 {{size}}',
+    fileSize: '{{name}} 的大小为 {{size}}。',
+    tooMany: '每个工作项最多有 {{limit}} 个附件',
+    unreadable: 'Pipit 无法读取此文件',
+    denied: {
+      camera: 'Pipit 无法使用相机',
+      library: 'Pipit 无法访问你的照片',
+      advice: '请在“设置”中允许访问，或改从“文件”中添加。',
+      unavailableAdvice: '你可以改从“文件”中添加。',
+      chooseFiles: '从“文件”中选择',
+      openSettings: '打开设置',
+    },
+  },
+  links: {
+    title: '链接',
+    add: '添加链接',
+    showMore: '显示更多链接',
+    newChild: '新建子项',
+    addExisting: { child: '链接子项', parent: '链接父项', related: '链接相关项' },
+    added: '已链接到 #{{id}}',
+    types: {
+      parent: '父项',
+      child: '子项',
+      related: '相关',
+      pullRequest: '拉取请求',
+      commit: '提交',
+      branch: '分支',
+      run: '运行',
+      hyperlink: '网页',
+    },
+  },
+  discussion: {
+    title: '讨论',
+    empty: '还没有评论。在下方添加第一条吧。',
+    showEarlier: '显示更早的评论',
+  },
+  deletion: {
+    title: '删除 {{name}}？',
+    message: '“{{title}}”将移至项目的回收站。',
+    done: '已删除 {{name}}',
+    undo: '撤销',
+    restored: '已恢复 {{name}}',
+  },
+  history: {
+    title: '历史记录',
+    empty: '此工作项还没有历史记录。',
+    created: '创建了此工作项',
+    none: '无',
+    changedField: '将{{name}}从 {{oldText}} 改为 {{newText}}',
+    editedField: '编辑了{{name}}',
+    editedUnknownField: '编辑了一个字段',
+    comment: { added: '添加了评论', removed: '删除了评论' },
+    attachment: { added: '添加了附件 {{name}}', removed: '移除了附件 {{name}}' },
+    link: {
+      added: '添加了链接：{{type}} {{reference}}',
+      removed: '移除了链接：{{type}} {{reference}}',
+    },
+  },
+};

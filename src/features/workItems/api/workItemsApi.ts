@@ -29,7 +29,7 @@ export const workItemsApi = baseApi
   });
 
 /** Returns a `queryFn` that also shows the saved item at once, with what the rules changed. */
-function createSaveFn<Argument>(
+export function createSaveFn<Argument>(
   saveWorkItem: (
     client: HttpClient,
     argument: Argument,

@@ -8,9 +8,9 @@ import { radii, spacing } from '../../theme';
 import { Badge, showErrorToast, Skeleton, SkeletonBlock, Touchable, useOpenFile } from '../../ui';
 import { useRichTextHandlers } from '../RichTextContext';
 
-const PLACEHOLDER_HEIGHT_DP = 160;
+const PLACEHOLDER_HEIGHT_DP = 200;
 
-/** Returns undefined while the image at `uri` loads, and null if it cannot be decoded. */
+/** Returns undefined while the image at `uri` loads, and null if it cannot be measured. */
 function useImageSize(uri: string | undefined): ImageSize | null | undefined {
   const [sizeByUri, setSizeByUri] = useState<Record<string, ImageSize | null>>({});
 
@@ -37,7 +37,13 @@ export function ImageRenderer({ tnode }: CustomRendererProps<TBlock>) {
   const url = resolveImageUrl(src.trim());
   const { uri, hasFailed } = useImageUri(url);
   const size = useImageSize(uri);
+  const isDataUri = /^data:/i.test(url);
+  const label = alt || t('richText.image');
 
+  // Android can draw a data URI, but cannot measure it.
+  if (isDataUri && size === null) {
+    return <Image source={{ uri }} alt={label} resizeMode="contain" style={styles.unmeasured} />;
+  }
   if (hasFailed || size === null) {
     return (
       <View style={styles.row}>
@@ -54,14 +60,14 @@ export function ImageRenderer({ tnode }: CustomRendererProps<TBlock>) {
   }
 
   const frameProps = {
-    'aria-label': alt || t('richText.image'),
+    'aria-label': label,
     style: [styles.frame, { width: Number(widthAttribute) || size.width }],
     children: (
       <Image source={{ uri }} style={[styles.image, { aspectRatio: size.width / size.height }]} />
     ),
   };
   // An enclosing link handles the press, and no system viewer accepts a data URI.
-  if (tnode.markers.anchor || /^data:/i.test(uri)) {
+  if (tnode.markers.anchor || isDataUri) {
     return <View accessible role="img" {...frameProps} />;
   }
   const isDownloaded = uri !== url;
@@ -78,5 +84,6 @@ export function ImageRenderer({ tnode }: CustomRendererProps<TBlock>) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginVertical: spacing.xxs },
   frame: { maxWidth: '100%', marginVertical: spacing.xxs },
+  unmeasured: { height: PLACEHOLDER_HEIGHT_DP, marginVertical: spacing.xxs },
   image: { width: '100%', borderRadius: radii.sm },
 });

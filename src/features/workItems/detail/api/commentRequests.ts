@@ -1,0 +1,105 @@
+import { decodeXML } from 'entities';
+import {
+  apiPath,
+  mapIdentity,
+  type HttpClient,
+  type Identity,
+  type IdentityResponse,
+  type Page,
+} from '../../../../shared/api';
+import type { WorkItemRef } from '../../api/workItemRequests';
+
+export interface WorkItemComment {
+  id: number;
+  author: Identity;
+  createdDate: string;
+  isEdited: boolean;
+  /** Empty for a Markdown comment that the service has not rendered yet. */
+  html: string;
+  /** Absent for a comment that was written as HTML. */
+  markdown?: string;
+}
+
+export interface CommentRef extends WorkItemRef {
+  commentId: number;
+}
+
+export interface CommentText {
+  markdown: string;
+}
+
+interface CommentResponse {
+  id: number;
+  version: number;
+  text: string;
+  renderedText?: string;
+  format?: string;
+  createdBy: IdentityResponse;
+  createdDate: string;
+}
+
+interface CommentListResponse {
+  comments: CommentResponse[];
+  continuationToken?: string | null;
+}
+
+const PAGE_SIZE = 20;
+const VERSION_PARAMS = { 'api-version': '7.1-preview.4' };
+const WRITE_OPTIONS = { params: { ...VERSION_PARAMS, format: 'markdown' } };
+
+function mapComment(response: CommentResponse): WorkItemComment {
+  const { id, version, text, renderedText = '', createdBy, createdDate } = response;
+  const isMarkdown = response.format?.toLowerCase() === 'markdown';
+  return {
+    id,
+    author: mapIdentity(createdBy),
+    createdDate,
+    isEdited: version > 1,
+    // The rendered text of an HTML comment has corrupt image URLs.
+    html: isMarkdown ? renderedText : text,
+    markdown: isMarkdown ? decodeXML(text) : undefined,
+  };
+}
+
+function getCommentsPath({ project, workItemId }: WorkItemRef) {
+  return apiPath`/${project}/_apis/wit/workItems/${workItemId}/comments`;
+}
+
+function getCommentPath({ project, workItemId, commentId }: CommentRef) {
+  return apiPath`/${project}/_apis/wit/workItems/${workItemId}/comments/${commentId}`;
+}
+
+/** Returns one page of comments, newest first. */
+export async function fetchComments(
+  client: HttpClient,
+  { queryArg, pageParam }: { queryArg: WorkItemRef; pageParam: string | null },
+): Promise<Page<WorkItemComment, string>> {
+  const response = await client.get<CommentListResponse>(getCommentsPath(queryArg), {
+    params: {
+      ...VERSION_PARAMS,
+      $top: PAGE_SIZE,
+      $expand: 'renderedText',
+      order: 'desc',
+      continuationToken: pageParam,
+    },
+  });
+  return {
+    items: response.comments.map(mapComment),
+    nextPageParam: response.continuationToken || undefined,
+  };
+}
+
+export async function postComment(client: HttpClient, comment: WorkItemRef & CommentText) {
+  const body = { text: comment.markdown };
+  return mapComment(await client.post(getCommentsPath(comment), body, WRITE_OPTIONS));
+}
+
+export async function patchComment(client: HttpClient, comment: CommentRef & CommentText) {
+  const body = { text: comment.markdown };
+  return mapComment(await client.patch(getCommentPath(comment), body, WRITE_OPTIONS));
+}
+
+export async function deleteComment(client: HttpClient, comment: CommentRef): Promise<null> {
+  await client.delete(getCommentPath(comment), { params: VERSION_PARAMS });
+  return null;
+}

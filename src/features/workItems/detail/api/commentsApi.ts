@@ -1,0 +1,88 @@
+import {
+  createPagingOptions,
+  createQueryFn,
+  invalidateOnSuccess,
+  type HttpClient,
+  type Page,
+} from '../../../../shared/api';
+import type { WorkItemRef } from '../../api/workItemRequests';
+import { workItemsApi } from '../../api/workItemsApi';
+import {
+  deleteComment,
+  fetchComments,
+  patchComment,
+  postComment,
+  type CommentRef,
+  type CommentText,
+  type WorkItemComment,
+} from './commentRequests';
+
+const commentsApi = workItemsApi
+  .enhanceEndpoints({ addTagTypes: ['WorkItemComments'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      listWorkItemComments: build.infiniteQuery<
+        Page<WorkItemComment, string>,
+        WorkItemRef,
+        string | null
+      >({
+        infiniteQueryOptions: createPagingOptions<string | null>(null),
+        queryFn: createQueryFn(fetchComments),
+        // One entry per item, whether a caller has its project's name or GUID.
+        serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,
+        providesTags: (_result, _error, { workItemId }) => [
+          { type: 'WorkItemComments', id: workItemId },
+        ],
+      }),
+    }),
+  });
+
+/** Defines a mutation whose result shows at once: `applyResult` writes it into the loaded pages. */
+function defineCommentWrite<Result, Argument extends WorkItemRef>(
+  sendWrite: (client: HttpClient, argument: Argument) => Promise<Result>,
+  applyResult: (pages: Page<WorkItemComment, string>[], result: Result, argument: Argument) => void,
+) {
+  return {
+    queryFn: createQueryFn(async (client, argument: Argument, { dispatch }) => {
+      const result = await sendWrite(client, argument);
+      dispatch(
+        commentsApi.util.updateQueryData('listWorkItemComments', argument, ({ pages }) => {
+          applyResult(pages, result, argument);
+        }),
+      );
+      return result;
+    }),
+    // A comment increments the item's `rev`, which the response omits.
+    invalidatesTags: invalidateOnSuccess(({ workItemId }: Argument) => [
+      { type: 'WorkItem' as const, id: workItemId },
+      { type: 'WorkItemComments' as const, id: workItemId },
+    ]),
+  };
+}
+
+export const {
+  useListWorkItemCommentsInfiniteQuery,
+  useAddWorkItemCommentMutation,
+  useEditWorkItemCommentMutation,
+  useDeleteWorkItemCommentMutation,
+} = commentsApi.injectEndpoints({
+  endpoints: build => ({
+    addWorkItemComment: build.mutation<WorkItemComment, WorkItemRef & CommentText>(
+      defineCommentWrite(postComment, (pages, comment) => pages[0]?.items.unshift(comment)),
+    ),
+    editWorkItemComment: build.mutation<WorkItemComment, CommentRef & CommentText>(
+      defineCommentWrite(patchComment, (pages, comment) => {
+        for (const page of pages) {
+          page.items = page.items.map(item => (item.id === comment.id ? comment : item));
+        }
+      }),
+    ),
+    deleteWorkItemComment: build.mutation<null, CommentRef>(
+      defineCommentWrite(deleteComment, (pages, _result, { commentId }) => {
+        for (const page of pages) {
+          page.items = page.items.filter(item => item.id !== commentId);
+        }
+      }),
+    ),
+  }),
+});

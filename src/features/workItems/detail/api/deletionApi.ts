@@ -1,0 +1,34 @@
+import {
+  apiPath,
+  createQueryFn,
+  invalidateOnSuccess,
+  type HttpClient,
+} from '../../../../shared/api';
+import { getWorkItemPath, type WorkItemRef } from '../../api/workItemRequests';
+import { workItemsApi } from '../../api/workItemsApi';
+
+/** Moves the item to the project's recycle bin. */
+async function deleteWorkItem(client: HttpClient, ref: WorkItemRef): Promise<null> {
+  await client.delete(getWorkItemPath(ref));
+  return null;
+}
+
+async function restoreWorkItem(client: HttpClient, ref: WorkItemRef): Promise<null> {
+  const path = apiPath`/${ref.project}/_apis/wit/recyclebin/${ref.workItemId}`;
+  await client.patch(path, { isDeleted: false });
+  return null;
+}
+
+export const { useDeleteWorkItemMutation, useRestoreWorkItemMutation } =
+  workItemsApi.injectEndpoints({
+    endpoints: build => ({
+      deleteWorkItem: build.mutation<null, WorkItemRef>({
+        queryFn: createQueryFn(deleteWorkItem),
+        invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const]),
+      }),
+      restoreWorkItem: build.mutation<null, WorkItemRef>({
+        queryFn: createQueryFn(restoreWorkItem),
+        invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const, 'WorkItem' as const]),
+      }),
+    }),
+  });

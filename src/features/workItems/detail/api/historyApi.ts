@@ -1,0 +1,31 @@
+import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
+import type { WorkItemRef } from '../../api/workItemRequests';
+import { workItemsApi } from '../../api/workItemsApi';
+import type { HistoryEntry } from '../model/history';
+import { mapHistory, type UpdateResponse } from './historyMappers';
+
+const PAGE_SIZE = 200;
+
+/** The route lists the oldest update first, so showing the newest takes every page. */
+async function fetchHistory(
+  client: HttpClient,
+  { project, workItemId }: WorkItemRef,
+): Promise<HistoryEntry[]> {
+  const path = apiPath`/${project}/_apis/wit/workItems/${workItemId}/updates`;
+  const updates: UpdateResponse[] = [];
+  let page: UpdateResponse[];
+  do {
+    page = await client.getList(path, { params: { $top: PAGE_SIZE, $skip: updates.length } });
+    updates.push(...page);
+  } while (page.length === PAGE_SIZE);
+  return mapHistory(updates, project);
+}
+
+export const { useListWorkItemHistoryQuery } = workItemsApi.injectEndpoints({
+  endpoints: build => ({
+    listWorkItemHistory: build.query<HistoryEntry[], WorkItemRef>({
+      queryFn: createQueryFn(fetchHistory),
+      providesTags: (_result, _error, { workItemId }) => [{ type: 'WorkItem', id: workItemId }],
+    }),
+  }),
+});

@@ -1,0 +1,45 @@
+import earlierIcon from '@iconify-icons/material-symbols/keyboard-arrow-up-rounded';
+import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../../../../shared/api';
+import { ErrorNotice, ListRow, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
+import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemComment } from '../api/commentRequests';
+import { ActionRow } from './ActionRow';
+import { WorkItemCommentView } from './WorkItemCommentView';
+
+interface DiscussionSectionProps extends WorkItemRef {
+  query: QueryState;
+  /** Newest first. Undefined until `query` has loaded. */
+  comments: WorkItemComment[] | undefined;
+}
+
+export function DiscussionSection({ query, comments, ...workItemRef }: DiscussionSectionProps) {
+  const { t } = useTranslation('workItemDetail');
+  const hasFailed = query.error !== undefined && !query.isFetching;
+  const retryRequest = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+
+  return (
+    <Section title={t('discussion.title')}>
+      {hasFailed && <ErrorNotice error={query.error} onRetry={retryRequest} />}
+      {(comments !== undefined || !hasFailed) && (
+        <RowGroup>
+          {!comments && <ListSkeleton rowCount={2} />}
+          {comments?.length === 0 && (
+            <ListRow title={t('discussion.empty')} titleVariant="body" titleColor="mutedText" />
+          )}
+          {query.hasNextPage && (
+            <ActionRow
+              label={t('discussion.showEarlier')}
+              icon={earlierIcon}
+              disabled={query.isFetching}
+              onPress={() => query.fetchNextPage?.()}
+            />
+          )}
+          {comments?.toReversed().map(comment => (
+            <WorkItemCommentView key={comment.id} comment={comment} {...workItemRef} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useScope } from '../../../../shared/api';
+import { useAsyncAction, useDebouncedValue } from '../../../../shared/hooks';
+import { OptionSheet, showErrorToast, showToast } from '../../../../shared/ui';
+import { useUpdateWorkItemMutation } from '../../api/workItemsApi';
+import { createLinkOperation } from '../../api/workItemWrites';
+import { WorkItemTypeIcon } from '../../components/WorkItemTypeIcon';
+import { useListWorkItemsInfiniteQuery } from '../../list/api/workListApi';
+import type { WorkItem } from '../../model/workItem';
+import { LINK_RELATIONS, type LinkType } from '../model/links';
+
+interface LinkTargetSheetProps {
+  workItem: WorkItem;
+  linkType: LinkType;
+  /** These items are not offered again. */
+  linkedIds: number[];
+  onClose: () => void;
+}
+
+/** Searches the project by title or id, and links `workItem` to the chosen item. */
+export function LinkTargetSheet({ workItem, linkType, linkedIds, onClose }: LinkTargetSheetProps) {
+  const { t } = useTranslation('workItemDetail');
+  const { organization } = useScope();
+  const { id: workItemId, project } = workItem;
+  const [updateWorkItem] = useUpdateWorkItemMutation();
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText.trim());
+  const candidatesQuery = useListWorkItemsInfiniteQuery({ project, filters: {}, searchText });
+  const isSearching = candidatesQuery.isFetching || searchText !== typedText.trim();
+
+  // `data` keeps the previous results listed while the next search runs.
+  const options = candidatesQuery.data?.pages[0]?.items
+    .filter(({ id }) => id !== workItemId && !linkedIds.includes(id))
+    .map(candidate => ({
+      value: candidate.id,
+      label: candidate.title,
+      caption: `#${candidate.id} · ${candidate.state}`,
+      leading: (
+        <WorkItemTypeIcon project={candidate.project} type={candidate.type} variant="tile" />
+      ),
+    }));
+
+  async function addLink(targetId: number) {
+    const operations = [createLinkOperation(organization, LINK_RELATIONS[linkType], targetId)];
+    await updateWorkItem({ project, workItemId, operations }).unwrap();
+    showToast({ message: t('links.added', { id: targetId }) });
+  }
+
+  const { runAction: handleSelect } = useAsyncAction(addLink, showErrorToast);
+
+  return (
+    <OptionSheet
+      title={t(`links.addExisting.${linkType}`)}
+      options={options}
+      query={{ ...candidatesQuery, isFetching: isSearching }}
+      isMutation
+      onSearch={setTypedText}
+      onSelect={handleSelect}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import addLinkIcon from '@iconify-icons/material-symbols/add-link-rounded';
+import expandIcon from '@iconify-icons/material-symbols/keyboard-arrow-down-rounded';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDisclosure } from '../../../../shared/hooks';
+import { Badge, ErrorNotice, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
+import { WorkItemRow } from '../../components/WorkItemRow';
+import type { WorkItemDetail } from '../../model/workItem';
+import { useListLinkedWorkItemsQuery } from '../api/linksApi';
+import { useLinkTypeName } from '../hooks/useLinkTypeName';
+import { getLinkedWorkItemIds, getLinks, type Link, type LinkType } from '../model/links';
+import { ActionRow } from './ActionRow';
+import { ArtifactRow } from './ArtifactRow';
+import { LinkTargetSheet } from './LinkTargetSheet';
+import { LinkTypeSheet } from './LinkTypeSheet';
+
+const LINKS_PER_PAGE = 15;
+
+export function LinksSection({ workItem }: { workItem: WorkItemDetail }) {
+  const { t } = useTranslation('workItemDetail');
+  const getLinkTypeName = useLinkTypeName();
+  const typeSheet = useDisclosure();
+  const [newLinkType, setNewLinkType] = useState<LinkType>();
+  const [visibleCount, setVisibleCount] = useState(LINKS_PER_PAGE);
+  const links = getLinks(workItem.relations, workItem.project);
+  const visibleLinks = links.slice(0, visibleCount);
+  const ids = getLinkedWorkItemIds(visibleLinks);
+  const targetsQuery = useListLinkedWorkItemsQuery({ ids });
+  // `data` keeps the known rows on screen while a changed list of ids loads.
+  const { data: targets, error, isFetching } = targetsQuery;
+
+  function renderLink(link: Link, index: number) {
+    if (link.kind !== 'workItem') {
+      return <ArtifactRow key={index} link={link} />;
+    }
+    // A deleted or unreadable item is absent from `targets`.
+    const target = targets?.find(({ id }) => id === link.workItemId);
+    const badge = <Badge label={getLinkTypeName(link)} />;
+    return target && <WorkItemRow key={index} workItem={target} trailing={badge} />;
+  }
+
+  function handleRetry() {
+    void targetsQuery.refetch();
+  }
+
+  return (
+    <Section title={t('links.title')}>
+      {error && !isFetching && <ErrorNotice error={error} onRetry={handleRetry} />}
+      <RowGroup>
+        {!targets && isFetching && ids.length > 0 && <ListSkeleton rowCount={ids.length} />}
+        {visibleLinks.map(renderLink)}
+        {links.length > visibleCount && (
+          <ActionRow
+            label={t('links.showMore')}
+            icon={expandIcon}
+            onPress={() => setVisibleCount(visibleCount + LINKS_PER_PAGE)}
+          />
+        )}
+        <ActionRow label={t('links.add')} icon={addLinkIcon} onPress={typeSheet.open} />
+      </RowGroup>
+      {typeSheet.isOpen && (
+        <LinkTypeSheet workItem={workItem} onSelect={setNewLinkType} onClose={typeSheet.close} />
+      )}
+      {newLinkType && (
+        <LinkTargetSheet
+          workItem={workItem}
+          linkType={newLinkType}
+          linkedIds={getLinkedWorkItemIds(links)}
+          onClose={() => setNewLinkType(undefined)}
+        />
+      )}
+    </Section>
+  );
+}
