@@ -1,3 +1,25 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
+import type { DiffPosition } from '../repos';
+import type { Comparison } from './model/iteration';
+import type { PullRequestKey } from './model/pullRequest';
+import { PullRequestCreateScreen } from './screens/PullRequestCreateScreen';
+import { PullRequestDetailScreen } from './screens/PullRequestDetailScreen';
+import { PullRequestDiffScreen } from './screens/PullRequestDiffScreen';
 
-export const pullRequestScreens: ScreenDefinitions = {};
+declare module '../../shared/navigation/routes' {
+  interface Routes {
+    PullRequestDiff: {
+      pullRequestKey: PullRequestKey;
+      comparison: Comparison;
+      fileIndex: number;
+      /** The line to scroll to. */
+      position?: DiffPosition;
+    };
+  }
+}
+
+export const pullRequestScreens: ScreenDefinitions = {
+  PullRequestDetail: { component: PullRequestDetailScreen },
+  PullRequestDiff: { component: PullRequestDiffScreen },
+  PullRequestCreate: { component: PullRequestCreateScreen },
+};

@@ -43,3 +43,4 @@ export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useOpenFile } from './useOpenFile';
 export { useRefreshControl } from './useRefreshControl';
+export { useShareActions } from './useShareActions';

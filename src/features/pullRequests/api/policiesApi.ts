@@ -1,0 +1,44 @@
+import { apiPath, createQueryFn, invalidateOnSuccess, type HttpClient } from '../../../shared/api';
+import type { Policies } from '../model/policy';
+import { mapPolicies, type PolicyEvaluationResponse } from './policyResponse';
+import { getTag, taggedApi } from './tags';
+
+const PREVIEW_PARAMS = { 'api-version': '7.1-preview.1' };
+
+interface PolicyTarget {
+  /** The artifact id accepts only the GUID, not the project's name. */
+  projectId: string;
+  pullRequestId: number;
+}
+
+type RequeueRequest = PolicyTarget & { evaluationId: string };
+
+async function fetchPolicies(client: HttpClient, { projectId, pullRequestId }: PolicyTarget) {
+  const artifactId = `vstfs:///CodeReview/CodeReviewId/${projectId}/${pullRequestId}`;
+  const evaluations = await client.getList<PolicyEvaluationResponse>(
+    apiPath`/${projectId}/_apis/policy/evaluations`,
+    { params: { ...PREVIEW_PARAMS, artifactId } },
+  );
+  return mapPolicies(evaluations);
+}
+
+async function requeueEvaluation(client: HttpClient, { projectId, evaluationId }: RequeueRequest) {
+  await client.patch(apiPath`/${projectId}/_apis/policy/evaluations/${evaluationId}`, undefined, {
+    params: PREVIEW_PARAMS,
+  });
+  return null;
+}
+
+export const { useGetPullRequestPoliciesQuery, useRequeuePolicyEvaluationMutation } =
+  taggedApi.injectEndpoints({
+    endpoints: build => ({
+      getPullRequestPolicies: build.query<Policies, PolicyTarget>({
+        queryFn: createQueryFn(fetchPolicies),
+        providesTags: (_result, _error, target) => [getTag('PullRequestPolicies', target)],
+      }),
+      requeuePolicyEvaluation: build.mutation<null, RequeueRequest>({
+        queryFn: createQueryFn(requeueEvaluation),
+        invalidatesTags: invalidateOnSuccess(target => [getTag('PullRequestPolicies', target)]),
+      }),
+    }),
+  });

@@ -1,0 +1,123 @@
+import {
+  apiPath,
+  readCurrentUser,
+  type HttpClient,
+  type OperationContext,
+} from '../../../shared/api';
+import type { CompletionOptions } from '../model/completion';
+import type { Iteration } from '../model/iteration';
+import type { PullRequest, PullRequestKey, Reviewer, Vote } from '../model/pullRequest';
+import { getPullRequestPath } from './pullRequestPath';
+import {
+  mapPullRequest,
+  mapReviewer,
+  type PullRequestResponse,
+  type ReviewerResponse,
+} from './pullRequestResponse';
+
+/** One result holds both, so that the files on screen belong to the commit that would be merged. */
+export interface PullRequestDetail {
+  pullRequest: PullRequest;
+  iterations: Iteration[];
+}
+
+interface IterationResponse {
+  id: number;
+  createdDate: string;
+  sourceRefCommit: { commitId: string };
+}
+
+export type PullRequestUpdate =
+  | { status: 'active' | 'abandoned' }
+  | { isDraft: false }
+  | { autoCompleteSetBy: { id: string }; completionOptions?: CompletionOptions }
+  | {
+      status: 'completed';
+      lastMergeSourceCommit: { commitId: string };
+      completionOptions: CompletionOptions;
+    };
+
+export const CANCEL_AUTO_COMPLETE: PullRequestUpdate = {
+  autoCompleteSetBy: { id: '00000000-0000-0000-0000-000000000000' },
+};
+
+export interface ReviewerUpdate {
+  key: PullRequestKey;
+  /** Defaults to the signed-in user. */
+  reviewerId?: string;
+  /** Defaults to the reviewer's current vote. */
+  vote?: Vote;
+}
+
+export interface NewPullRequest {
+  project: string;
+  repository: string;
+  sourceBranch: string;
+  targetBranch: string;
+  title: string;
+  description: string;
+  isDraft: boolean;
+  reviewerIds: string[];
+}
+
+export async function fetchPullRequestDetail(
+  client: HttpClient,
+  key: PullRequestKey,
+): Promise<PullRequestDetail> {
+  const [pullRequest, iterations] = await Promise.all([
+    client.get<PullRequestResponse>(getPullRequestPath(key)),
+    client.getList<IterationResponse>(getPullRequestPath(key, apiPath`/iterations`)),
+  ]);
+  return {
+    pullRequest: mapPullRequest(pullRequest),
+    iterations: iterations.map(({ id, createdDate, sourceRefCommit }) => ({
+      id,
+      createdDate,
+      sourceCommitId: sourceRefCommit.commitId,
+    })),
+  };
+}
+
+export async function updatePullRequest(
+  client: HttpClient,
+  { key, update }: { key: PullRequestKey; update: PullRequestUpdate },
+): Promise<PullRequest> {
+  return mapPullRequest(await client.patch<PullRequestResponse>(getPullRequestPath(key), update));
+}
+
+/**
+ * Adds a reviewer or changes a vote. The service overwrites `isRequired` with the value sent, and
+ * the loaded value may be stale, so this reads the current one first.
+ */
+export async function saveReviewer(
+  client: HttpClient,
+  { key, reviewerId, vote }: ReviewerUpdate,
+  context: OperationContext,
+): Promise<Reviewer> {
+  const id = reviewerId ?? (await readCurrentUser(context)).id;
+  const reviewers = await client.getList<ReviewerResponse>(
+    getPullRequestPath(key, apiPath`/reviewers`),
+  );
+  const current = reviewers.find(reviewer => reviewer.id === id);
+  const response = await client.put<ReviewerResponse>(
+    getPullRequestPath(key, apiPath`/reviewers/${id}`),
+    { vote: vote ?? current?.vote ?? 0, isRequired: current?.isRequired ?? false },
+  );
+  return mapReviewer(response);
+}
+
+export async function createPullRequest(
+  client: HttpClient,
+  { project, repository, sourceBranch, targetBranch, reviewerIds, ...fields }: NewPullRequest,
+): Promise<PullRequest> {
+  const response = await client.post<PullRequestResponse>(
+    apiPath`/${project}/_apis/git/repositories/${repository}/pullrequests`,
+    {
+      ...fields,
+      sourceRefName: `refs/heads/${sourceBranch}`,
+      targetRefName: `refs/heads/${targetBranch}`,
+      reviewers: reviewerIds.map(id => ({ id })),
+    },
+  );
+  return mapPullRequest(response);
+}

@@ -1,0 +1,23 @@
+import { baseApi } from '../../../shared/api';
+import type { PullRequestKey } from '../model/pullRequest';
+
+/** Provided by every list of pull requests, and invalidated by every write that changes a row. */
+export const PULL_REQUEST_LIST_TAG = 'PullRequestList' as const;
+
+const DETAIL_TAG_TYPES = ['PullRequest', 'PullRequestThreads', 'PullRequestPolicies'] as const;
+
+export const taggedApi = baseApi.enhanceEndpoints({
+  addTagTypes: [PULL_REQUEST_LIST_TAG, ...DETAIL_TAG_TYPES],
+});
+
+export function getTag(
+  type: (typeof DETAIL_TAG_TYPES)[number],
+  { pullRequestId }: Pick<PullRequestKey, 'pullRequestId'>,
+) {
+  return { type, id: pullRequestId };
+}
+
+/** A vote or a status change also adds a system thread and reevaluates the policies. */
+export function getAllTags(key: PullRequestKey) {
+  return [PULL_REQUEST_LIST_TAG, ...DETAIL_TAG_TYPES.map(type => getTag(type, key))];
+}

@@ -1,0 +1,117 @@
+import { apiPath, type HttpClient } from '../../../shared/api';
+import type { DiffPosition } from '../../repos';
+import { MERGE_BASE, type Comparison } from '../model/iteration';
+import type { PullRequestKey } from '../model/pullRequest';
+import type { Thread, ThreadComment, ThreadStatus } from '../model/thread';
+import { getPullRequestPath } from './pullRequestPath';
+import {
+  mapComment,
+  mapThread,
+  mapThreads,
+  type CommentResponse,
+  type ThreadResponse,
+} from './threadResponse';
+
+/** Comment ids restart in each thread. */
+const ROOT_COMMENT_ID = 1;
+
+export interface ThreadQuery {
+  key: PullRequestKey;
+  /** Moves each position to where its line is in this diff. Otherwise it is the original one. */
+  comparison?: Comparison;
+}
+
+/** The line of a diff that a new thread refers to. */
+export interface ThreadAnchor {
+  comparison: Comparison;
+  filePath: string;
+  changeTrackingId: number;
+  position: DiffPosition;
+  lineText: string;
+}
+
+export interface NewThread {
+  key: PullRequestKey;
+  content: string;
+  anchor?: ThreadAnchor;
+}
+
+interface ThreadKey {
+  key: PullRequestKey;
+  threadId: number;
+}
+
+export type ThreadStatusUpdate = ThreadKey & { status: ThreadStatus };
+export type CommentKey = ThreadKey & { commentId: number };
+/** Edits the comment with `commentId`, or adds a reply when it is absent. */
+export type CommentUpdate = ThreadKey & { commentId?: number; content: string };
+
+export async function fetchThreads(
+  client: HttpClient,
+  { key, comparison }: ThreadQuery,
+): Promise<Thread[]> {
+  const threads = await client.getList<ThreadResponse>(getPullRequestPath(key, apiPath`/threads`), {
+    params: { $iteration: comparison?.iterationId, $baseIteration: comparison?.baseIterationId },
+  });
+  return mapThreads(threads);
+}
+
+function toThreadContexts(anchor: ThreadAnchor) {
+  const { comparison, filePath, changeTrackingId, position, lineText } = anchor;
+  const { iterationId, baseIterationId } = comparison;
+  return {
+    threadContext: {
+      filePath,
+      [`${position.side}FileStart`]: { line: position.line, offset: 1 },
+      [`${position.side}FileEnd`]: { line: position.line, offset: lineText.length + 1 },
+    },
+    pullRequestThreadContext: {
+      changeTrackingId,
+      iterationContext: {
+        // Here two equal iterations denote the merge base.
+        firstComparingIteration: baseIterationId === MERGE_BASE ? iterationId : baseIterationId,
+        secondComparingIteration: iterationId,
+      },
+    },
+  };
+}
+
+export async function createThread(
+  client: HttpClient,
+  { key, content, anchor }: NewThread,
+): Promise<Thread> {
+  const thread = await client.post<ThreadResponse>(getPullRequestPath(key, apiPath`/threads`), {
+    status: 'active',
+    comments: [{ parentCommentId: 0, content, commentType: 'text' }],
+    ...(anchor && toThreadContexts(anchor)),
+  });
+  return mapThread(thread);
+}
+
+export async function setThreadStatus(
+  client: HttpClient,
+  { key, threadId, status }: ThreadStatusUpdate,
+): Promise<void> {
+  await client.patch(getPullRequestPath(key, apiPath`/threads/${threadId}`), { status });
+}
+
+function getCommentPath({ key, threadId, commentId }: CommentKey) {
+  return getPullRequestPath(key, apiPath`/threads/${threadId}/comments/${commentId}`);
+}
+
+export async function saveComment(
+  client: HttpClient,
+  { key, threadId, commentId, content }: CommentUpdate,
+): Promise<ThreadComment> {
+  if (commentId === undefined) {
+    const path = getPullRequestPath(key, apiPath`/threads/${threadId}/comments`);
+    const reply = { parentCommentId: ROOT_COMMENT_ID, content, commentType: 'text' };
+    return mapComment(await client.post<CommentResponse>(path, reply));
+  }
+  const path = getCommentPath({ key, threadId, commentId });
+  return mapComment(await client.patch<CommentResponse>(path, { content }));
+}
+
+export async function deleteComment(client: HttpClient, commentKey: CommentKey): Promise<void> {
+  await client.delete(getCommentPath(commentKey));
+}

@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiDispatch } from '../../../shared/api';
+import { usePolling } from '../../../shared/hooks';
+import { showToast } from '../../../shared/ui';
+import { getTag, PULL_REQUEST_LIST_TAG, taggedApi } from '../api/tags';
+import { getMergeOutcome } from '../model/completion';
+import type { Review } from './useReview';
+
+const MERGE_POLL_INTERVAL_MS = 1500;
+const AUTO_COMPLETE_POLL_INTERVAL_MS = 10_000;
+
+/** Follows the service's asynchronous merges: a completion, auto-complete or a conflict check. */
+export function useMergeProgress({ key: { pullRequestId }, pullRequest, detailQuery }: Review) {
+  const { t } = useTranslation('pullRequests');
+  const dispatch = useApiDispatch();
+  const [isCompletionRequested, setIsCompletionRequested] = useState(false);
+  const outcome = isCompletionRequested && pullRequest ? getMergeOutcome(pullRequest) : undefined;
+  const { status, mergeStatus, mergeFailureMessage, autoCompleteSetBy } = pullRequest ?? {};
+
+  const isMergeQueued = outcome === 'pending' || mergeStatus === 'queued';
+  usePolling(
+    detailQuery,
+    isMergeQueued ? MERGE_POLL_INTERVAL_MS : AUTO_COMPLETE_POLL_INTERVAL_MS,
+    status === 'active' && (isMergeQueued || autoCompleteSetBy !== undefined),
+  );
+
+  useEffect(() => {
+    if (outcome === 'merged') {
+      showToast({ message: t('completion.merged') });
+      setIsCompletionRequested(false);
+    } else if (outcome === 'failed') {
+      showToast({
+        tone: 'error',
+        message: t('completion.failed'),
+        description: mergeFailureMessage,
+      });
+      setIsCompletionRequested(false);
+    }
+  }, [outcome, mergeFailureMessage, t]);
+
+  // No write precedes the change to `completed`, so no mutation invalidates these.
+  const previousStatusRef = useRef(status);
+  useEffect(() => {
+    if (previousStatusRef.current === 'active' && status === 'completed') {
+      const threadsTag = getTag('PullRequestThreads', { pullRequestId });
+      dispatch(taggedApi.util.invalidateTags([PULL_REQUEST_LIST_TAG, threadsTag]));
+    }
+    previousStatusRef.current = status;
+  }, [status, pullRequestId, dispatch]);
+
+  return {
+    isMerging: outcome === 'pending',
+    trackCompletion: () => setIsCompletionRequested(true),
+  };
+}
