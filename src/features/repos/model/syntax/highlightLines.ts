@@ -1,6 +1,9 @@
 import { refractor, type Syntax } from 'refractor/core';
 import { codeColors } from '../../../../shared/code/palette';
-import { MAX_LINE_LENGTH, type CodeSpan } from '../../../../shared/code/spans';
+import type { CodeSpan } from '../../../../shared/code/spans';
+
+/** Grammars backtrack, so a minified line could take seconds. */
+const MAX_TOKENIZED_LENGTH = 300;
 
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 
@@ -45,11 +48,10 @@ function appendSpan(spans: CodeSpan[], span: CodeSpan): void {
   }
 }
 
-/** Returns the spans of each line. A line over `MAX_LINE_LENGTH` stays plain. */
+/** Returns the spans of each line. A line over `MAX_TOKENIZED_LENGTH` stays plain. */
 export function highlightLines(lines: string[], syntax: Syntax): CodeSpan[][] {
   refractor.register(syntax);
-  // Grammars backtrack, so minified code could take seconds.
-  const source = lines.map(line => (line.length > MAX_LINE_LENGTH ? '' : line)).join('\n');
+  const source = lines.map(line => (line.length > MAX_TOKENIZED_LENGTH ? '' : line)).join('\n');
   const { children } = refractor.highlight(source, syntax.displayName);
   const spansByLine: CodeSpan[][] = [];
   let lineIndex = 0;
