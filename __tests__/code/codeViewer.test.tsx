@@ -60,3 +60,7 @@ test('truncation does not split a surrogate pair', () => {
 test('tabs and CJK characters widen a line', () => {
   expect(layoutLine([{ text: '\t说明' }]).columnCount).toBe(8);
 });
+
+test('a bidirectional override is shown as its code point', () => {
+  expect(layoutLine([{ text: 'a\u202eb' }]).visibleSpans).toEqual([{ text: 'a<U+202E>b' }]);
+});

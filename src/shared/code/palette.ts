@@ -1,4 +1,4 @@
-/** Text colours. The code surface is dark in both themes, so one set serves both. */
+/** Text colors. The code surface is dark in both themes, so one set serves both. */
 export const codeColors = {
   muted: '#a3b1c6',
   red: '#ffa198',
@@ -10,7 +10,7 @@ export const codeColors = {
   purple: '#d7b4ff',
 };
 
-/** Backgrounds of a whole line. Each has 4.5:1 contrast with every colour in `codeColors`. */
+/** Backgrounds of a whole line. Each has 4.5:1 contrast with every color in `codeColors`. */
 export const lineTints = {
   added: '#0e2a22',
   deleted: '#321622',

@@ -18,6 +18,8 @@ export interface TextRange {
 export const MAX_LINE_LENGTH = 1000;
 
 const TAB_REPLACEMENT = '    ';
+/** These are invisible, and the bidirectional ones can reorder the code that a reviewer sees. */
+const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu;
 const WIDE_CHARACTER_PATTERN = /[\u0530-\uffff]/g;
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
@@ -60,13 +62,18 @@ function joinSpans(spans: readonly CodeSpan[]): string {
   return spans.map(span => span.text).join('');
 }
 
-/** Truncates a line at `MAX_LINE_LENGTH`, expands its tabs and estimates its width. */
+function formatControlCharacter(character: string): string {
+  const hexCode = character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
+  return character === '\t' ? TAB_REPLACEMENT : `<U+${hexCode}>`;
+}
+
+/** Truncates a line, expands its tabs and control characters, and estimates its width. */
 export function layoutLine(spans: readonly CodeSpan[]) {
   const fullText = joinSpans(spans);
   const keptText = fullText.slice(0, MAX_LINE_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
   const visibleSpans = sliceSpans(spans, 0, keptText.length).map(span => ({
     ...span,
-    text: span.text.replaceAll('\t', TAB_REPLACEMENT),
+    text: span.text.replace(CONTROL_CHARACTER_PATTERN, formatControlCharacter),
   }));
 
   return {

@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import type { Highlighter } from '../model/syntax/highlighter';
 
-/** Returns a line as plain text at first, and with its syntax colours after a later task. */
+/** Returns a line as plain text at first, and with its syntax colors after a later task. */
 export function useLineSpans(highlighter: Highlighter, lineIndex: number) {
   const spans = useSyncExternalStore(highlighter.subscribe, () => highlighter.getSpans(lineIndex));
   const isHighlighted = spans !== undefined;

@@ -34,7 +34,7 @@ export function DiffLine({ diff, row, highlighters, onPress }: DiffLineProps) {
       lineNumbers={getLineNumbers(diff, row)}
       marker={MARKERS[row.kind]}
       tint={tint}
-      // Word emphasis waits for the colours, so that it does not delay the first screen.
+      // Word emphasis waits for the colors, so that it does not delay the first screen.
       spans={
         tint && isHighlighted
           ? applySpanStyle(spans, findChangedWords(diff, row), spanHighlights[tint])

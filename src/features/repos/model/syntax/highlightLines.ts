@@ -7,7 +7,7 @@ const MAX_TOKENIZED_LENGTH = 300;
 
 type SyntaxNode = ReturnType<typeof refractor.highlight>['children'][number];
 
-/** Undefined resets the colour, as for an expression inside a template string. */
+/** Undefined resets the color, as for an expression inside a template string. */
 const TOKEN_TYPES_BY_COLOR: [string | undefined, string[]][] = [
   [codeColors.muted, ['comment', 'prolog', 'doctype', 'cdata', 'shebang']],
   [codeColors.red, ['keyword', 'rule', 'important', 'directive']],
@@ -38,7 +38,7 @@ function flattenNodes(nodes: SyntaxNode[], parentColor: string | undefined): Cod
   });
 }
 
-/** Joins neighbours of one colour, because each span becomes a native text node. */
+/** Joins neighbors of one color, because each span becomes a native text node. */
 function appendSpan(spans: CodeSpan[], span: CodeSpan): void {
   const lastSpan = spans.at(-1);
   if (lastSpan && lastSpan.color === span.color) {
