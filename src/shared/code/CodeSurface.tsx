@@ -4,8 +4,8 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { defineStyles, typography } from '../theme';
 import { CodeLayoutContext, type CodeLayout } from './CodeLayoutContext';
 
-/** The advance width of every JetBrains Mono glyph, in em. */
-const CHARACTER_WIDTH_EM = 0.6;
+/** JetBrains Mono advances 0.6 em. Android needs more: it rounds font sizes up to whole pixels. */
+const CHARACTER_WIDTH_EM = 0.625;
 const MIN_GUTTER_DIGIT_COUNT = 2;
 
 export interface CodeSurfaceProps {
