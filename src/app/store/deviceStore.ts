@@ -42,7 +42,7 @@ const dropUpdatesAfterSignOut: Middleware<object, DeviceState> = store => next =
 };
 
 function createSliceStorages({ keyValueStorage, secureStorage }: Services) {
-  // With this second copy, the accounts survive the loss of the key-value database.
+  // With this second copy, the accounts survive a corrupt or unreadable key-value entry.
   const accountsBackup: StorageBackend = {
     getItem: key => secureStorage.getSecret(key),
     setItem: (key, value) => secureStorage.setSecret(key, value),

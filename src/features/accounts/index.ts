@@ -2,6 +2,7 @@ export { accountsSlice, accountsStateSchema, useAccounts, useActiveAccount } fro
 export { AccountRow } from './components/AccountRow';
 export { OrganizationSwitcher } from './components/OrganizationSwitcher';
 export { SettingsButton } from './components/SettingsButton';
+export { SwitcherSheet } from './components/SwitcherSheet';
 export { useSwitchToOrganization } from './hooks/useSwitchToOrganization';
 export { needsSignIn } from './model/account';
 export { accountScreens } from './routes';

@@ -6,6 +6,8 @@ const MAX_ENTRY_COUNT = 200;
 
 const entrySchema = v.object({
   method: v.string(),
+  /** A key of `ServiceUrls`. */
+  host: v.string(),
   routeTemplate: v.string(),
   /** The HTTP status, or the error kind when no response arrived. */
   outcome: v.union([v.number(), v.string()]),

@@ -9,7 +9,7 @@ export const accounts = {
   welcome: {
     title: 'Pipit',
     description: 'Your Azure DevOps work, reviews and pipelines, wherever you are.',
-    hint: 'Sign in with a work or school account. Personal accounts need a token.',
+    hint: 'No work or school account? Use a token.',
   },
   another: {
     title: 'One more account',
@@ -43,10 +43,11 @@ export const accounts = {
     hide: 'Hide token',
   },
   scopes: {
-    title: 'Scopes your token needs',
-    optional:
-      'Optional: Graph (Read) to find people outside your teams, Release (Read, write, execute & manage) to approve releases, and Test Management (Read & write) for tests.',
     createToken: 'Create a token',
+    instruction: 'Choose “Show all scopes”, then select these.',
+    required: 'Needed scopes',
+    optional: 'Optional scopes',
+    optionalDescription: 'For people search, approvals, releases and tests.',
   },
   rejected: {
     oauth: 'Sign in again to continue. Your drafts are safe.',

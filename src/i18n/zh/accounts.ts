@@ -11,7 +11,7 @@ export const accounts: Translation<'accounts'> = {
   welcome: {
     title: 'Pipit',
     description: '随时随地处理 Azure DevOps 的工作项、评审和流水线。',
-    hint: '工作或学校账户可直接登录，个人账户需使用令牌。',
+    hint: '没有工作或学校账户？请使用令牌。',
   },
   another: {
     title: '再添加一个账户',
@@ -45,10 +45,11 @@ export const accounts: Translation<'accounts'> = {
     hide: '隐藏令牌',
   },
   scopes: {
-    title: '令牌所需的范围',
-    optional:
-      '可选：Graph (Read) 用于查找团队以外的人员，Release (Read, write, execute & manage) 用于审批发布，Test Management (Read & write) 用于测试。',
     createToken: '创建令牌',
+    instruction: '选择“Show all scopes”，然后勾选以下各项。',
+    required: '必需的范围',
+    optional: '可选的范围',
+    optionalDescription: '用于人员搜索、审批、发布和测试。',
   },
   rejected: {
     oauth: '请重新登录以继续。你的草稿不受影响。',

@@ -24,6 +24,7 @@ export function OrganizationRow(props: OrganizationRowProps) {
       aria-checked={isSelected}
       accessibilityHint={isTokenRejected ? t('signInAgain') : undefined}
       title={name}
+      caption={isTokenRejected ? undefined : `dev.azure.com/${name}`}
       leading={<Initials id={name} name={name} shape="tile" />}
       trailing={
         <>

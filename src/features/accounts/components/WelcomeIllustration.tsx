@@ -51,6 +51,8 @@ export function WelcomeIllustration() {
   return (
     <View aria-hidden style={styles.canvas}>
       <Svg
+        width={WIDTH_DP}
+        height={HEIGHT_DP}
         viewBox={`${-WIDTH_DP / 2} ${-HEIGHT_DP / 2} ${WIDTH_DP} ${HEIGHT_DP}`}
         style={StyleSheet.absoluteFill}
       >

@@ -29,11 +29,11 @@ export function createTokenManager(
    * Runs one update at a time, because each refresh rotates the refresh token. Callers that pass
    * the `key` of a pending update share its result.
    */
-  function updateSecret(key: string, getNextSecret: (secret: OAuthSecret) => Promise<OAuthSecret>) {
+  function updateSecret(key: string, getNextSecret: () => Promise<OAuthSecret>) {
     const update =
       pendingUpdates.get(key) ??
       enqueueTask(async () => {
-        const nextSecret = await getNextSecret(await readSecret());
+        const nextSecret = await getNextSecret();
         // After a failed write the new secret stays in memory, and the stored one is still valid.
         await Promise.allSettled([secretStore.writeSecret(JSON.stringify(nextSecret))]);
         return nextSecret;
@@ -50,8 +50,9 @@ export function createTokenManager(
     if (knownTenant || !organization) {
       return knownTenant?.tenantId;
     }
-    const nextSecret = await updateSecret(`discover/${organization}`, async secret => {
+    const nextSecret = await updateSecret(`discover/${organization}`, async () => {
       const tenantId = await discoverTenantId(services.serviceUrls, organization);
+      const secret = await readSecret();
       return {
         ...secret,
         discoveredTenants: [...secret.discoveredTenants, { organization, tenantId }],
@@ -60,19 +61,27 @@ export function createTokenManager(
     return findTenant(nextSecret)?.tenantId;
   }
 
+  async function redeemRefreshToken(tenantId: TenantId): Promise<OAuthSecret> {
+    const { refreshToken } = await readSecret();
+    const tokens =
+      refreshToken &&
+      (await services.oauthClient.refreshTokens({ refreshToken, tenantId }).catch(() => {
+        throw new RequestError({ kind: 'network' });
+      }));
+
+    // A sign-in during the request makes its result obsolete. After a sign-out, this read rejects.
+    const secret = await readSecret();
+    if (secret.refreshToken !== refreshToken) {
+      return redeemRefreshToken(tenantId);
+    }
+    if (!tokens) {
+      throw new RequestError({ kind: 'unauthorized' });
+    }
+    return addTokens(secret, tenantId, tokens);
+  }
+
   async function refreshAccessToken(tenantId: TenantId): Promise<void> {
-    await updateSecret(`refresh/${tenantId}`, async secret => {
-      const { refreshToken } = secret;
-      const tokens =
-        refreshToken &&
-        (await services.oauthClient.refreshTokens({ refreshToken, tenantId }).catch(() => {
-          throw new RequestError({ kind: 'network' });
-        }));
-      if (!tokens) {
-        throw new RequestError({ kind: 'unauthorized' });
-      }
-      return addTokens(secret, tenantId, tokens);
-    });
+    await updateSecret(`refresh/${tenantId}`, () => redeemRefreshToken(tenantId));
   }
 
   /** Runs before each request, because timers stop while the app is in the background. */

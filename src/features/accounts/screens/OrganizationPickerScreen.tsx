@@ -8,13 +8,15 @@ import { activateAccount, useActiveAccount } from '../accountsSlice';
 import { AccountSummary } from '../components/AccountSummary';
 import { OrganizationList } from '../components/OrganizationList';
 import { OrganizationNameForm } from '../components/OrganizationNameForm';
-import { SettingsButton } from '../components/SettingsButton';
+import { OrganizationSwitcher } from '../components/OrganizationSwitcher';
 import { SignOutButton } from '../components/SignOutButton';
+import { SwitcherSheet } from '../components/SwitcherSheet';
 
 export function OrganizationPickerScreen({ navigation }: ScreenProps<'OrganizationPicker'>) {
   const { t } = useTranslation('accounts');
   const dispatch = useDeviceDispatch();
   const nameSheet = useDisclosure();
+  const switcherSheet = useDisclosure();
   const account = useActiveAccount();
 
   if (!account) {
@@ -31,7 +33,10 @@ export function OrganizationPickerScreen({ navigation }: ScreenProps<'Organizati
   }
 
   return (
-    <Screen title={t('picker.title')} headerRight={!activeOrg && <SettingsButton />}>
+    <Screen
+      title={t('picker.title')}
+      headerTitle={activeOrg ? undefined : <OrganizationSwitcher onPress={switcherSheet.open} />}
+    >
       <ScrollContent>
         <AccountSummary account={account} />
         <Section title={t('picker.choose')}>
@@ -53,6 +58,7 @@ export function OrganizationPickerScreen({ navigation }: ScreenProps<'Organizati
           <OrganizationNameForm account={account} onSelect={handleSelect} />
         </Sheet>
       )}
+      {switcherSheet.isOpen && <SwitcherSheet onClose={switcherSheet.close} />}
     </Screen>
   );
 }

@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useDeviceDispatch } from '../../../shared/device';
-import { ErrorNotice, Screen, ScrollContent } from '../../../shared/ui';
+import { useDisclosure } from '../../../shared/hooks';
+import { ErrorNotice, FormContent, Screen } from '../../../shared/ui';
 import { setTokenRejected, useActiveAccount } from '../accountsSlice';
 import { AccountSummary } from '../components/AccountSummary';
 import { OAuthSignInButton } from '../components/OAuthSignInButton';
 import { OrganizationSwitcher } from '../components/OrganizationSwitcher';
 import { SettingsButton } from '../components/SettingsButton';
 import { SignOutButton } from '../components/SignOutButton';
+import { SwitcherSheet } from '../components/SwitcherSheet';
 import { TokenForm } from '../components/TokenForm';
 
 /** Replaces Projects while the active organization rejects the account's token. */
 export function SignInAgainScreen() {
   const { t } = useTranslation('accounts');
   const dispatch = useDeviceDispatch();
+  const switcherSheet = useDisclosure();
   const account = useActiveAccount();
 
   if (!account?.activeOrg) {
@@ -23,10 +26,10 @@ export function SignInAgainScreen() {
   return (
     <Screen
       title={organizationName}
-      headerTitle={<OrganizationSwitcher />}
+      headerTitle={<OrganizationSwitcher onPress={switcherSheet.open} />}
       headerRight={<SettingsButton />}
     >
-      <ScrollContent>
+      <FormContent>
         <AccountSummary account={account} />
         <ErrorNotice
           error={{ kind: 'unauthorized', message: t(`rejected.${kind}`) }}
@@ -41,7 +44,8 @@ export function SignInAgainScreen() {
           <OAuthSignInButton rejectedAccount={account} />
         )}
         <SignOutButton account={account} />
-      </ScrollContent>
+      </FormContent>
+      {switcherSheet.isOpen && <SwitcherSheet onClose={switcherSheet.close} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollContent } from '../../../shared/ui';
+import { FormContent, Screen } from '../../../shared/ui';
 import { TokenForm } from '../components/TokenForm';
 
 export function TokenSignInScreen() {
@@ -7,9 +7,9 @@ export function TokenSignInScreen() {
 
   return (
     <Screen title={t('token.title')}>
-      <ScrollContent>
+      <FormContent>
         <TokenForm />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

@@ -2,15 +2,17 @@ import projectIcon from '@iconify-icons/material-symbols/folder-open-outline-rou
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useScope } from '../../../shared/api';
+import { useDisclosure } from '../../../shared/hooks';
 import { QueryList, Screen, SearchField, Toolbar } from '../../../shared/ui';
 import { matchesSearch } from '../../../shared/utils/matchesSearch';
-import { OrganizationSwitcher, SettingsButton } from '../../accounts';
+import { OrganizationSwitcher, SettingsButton, SwitcherSheet } from '../../accounts';
 import { useListProjectsQuery } from '../api/projectsApi';
 import { ProjectRow } from '../components/ProjectRow';
 
 export function ProjectsScreen() {
   const { t } = useTranslation('projects');
   const { organization } = useScope();
+  const switcherSheet = useDisclosure();
   const [searchText, setSearchText] = useState('');
   const projectsQuery = useListProjectsQuery();
   const projects = projectsQuery.currentData?.filter(({ name }) => matchesSearch(name, searchText));
@@ -18,7 +20,7 @@ export function ProjectsScreen() {
   return (
     <Screen
       title={organization}
-      headerTitle={<OrganizationSwitcher />}
+      headerTitle={<OrganizationSwitcher onPress={switcherSheet.open} />}
       headerRight={<SettingsButton />}
     >
       <Toolbar>
@@ -31,6 +33,7 @@ export function ProjectsScreen() {
         empty={{ icon: projectIcon, message: searchText.trim() ? t('noMatches') : t('empty') }}
         renderItem={({ item }) => <ProjectRow project={item} />}
       />
+      {switcherSheet.isOpen && <SwitcherSheet onClose={switcherSheet.close} />}
     </Screen>
   );
 }

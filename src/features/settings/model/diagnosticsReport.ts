@@ -1,8 +1,9 @@
 import type { DiagnosticsEntry } from '../diagnosticsSlice';
 
 function formatEntry(entry: DiagnosticsEntry): string {
-  const { finishedAt, method, routeTemplate, outcome, durationMs } = entry;
-  return `${new Date(finishedAt).toISOString()} ${method} ${routeTemplate} ${outcome} ${durationMs}ms`;
+  const { finishedAt, method, host, routeTemplate, outcome, durationMs } = entry;
+  const time = new Date(finishedAt).toISOString();
+  return `${time} ${method} ${host}${routeTemplate} ${outcome} ${durationMs}ms`;
 }
 
 /** Returns the log as plain text, with one line for each request. */

@@ -5,7 +5,15 @@ import { View } from 'react-native';
 import { useDeviceDispatch } from '../../../shared/device';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { defineStyles, spacing } from '../../../shared/theme';
-import { Button, MenuRow, RowGroup, SheetBody, Text, useCloseSheet } from '../../../shared/ui';
+import {
+  Button,
+  MenuRow,
+  RowGroup,
+  Sheet,
+  SheetBody,
+  Text,
+  useCloseSheet,
+} from '../../../shared/ui';
 import { activateAccount, useAccounts, useActiveAccount } from '../accountsSlice';
 import type { Account } from '../model/account';
 import { AccountAvatar } from './AccountAvatar';
@@ -57,8 +65,7 @@ function AccountGroup({ account }: { account: Account }) {
   );
 }
 
-/** The content of the switcher sheet. */
-export function SwitcherList() {
+function AccountGroups() {
   const { t } = useTranslation('accounts');
   const navigation = useStackNavigation();
   const closeSheet = useCloseSheet();
@@ -76,6 +83,17 @@ export function SwitcherList() {
         onPress={() => closeSheet(() => navigation.navigate('AddAccount'))}
       />
     </SheetBody>
+  );
+}
+
+/** Lists every stored account with its organizations. */
+export function SwitcherSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('accounts');
+
+  return (
+    <Sheet title={t('switcher.title')} onClose={onClose}>
+      <AccountGroups />
+    </Sheet>
   );
 }
 
