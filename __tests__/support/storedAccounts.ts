@@ -3,17 +3,18 @@ import { createOrganizations } from '../../dev/server/core/organizations';
 import { getPerson } from '../../dev/server/core/people';
 import { DEFAULT_LOGIN } from '../../dev/server/testLogins';
 
-const ACCOUNTS_KEY = 'device/accounts';
+export function storeSlice(device, sliceName, state) {
+  device.storedItems.set(`device/${sliceName}`, JSON.stringify({ version: 1, state }));
+}
 
-function storeAccount({ storedItems, secrets }, fields, secret) {
+function storeAccount(device, fields, secret) {
   const account = { ...fields, tokenRef: fields.id };
-  const storedText = storedItems.get(ACCOUNTS_KEY);
+  const storedText = device.storedItems.get('device/accounts');
   const storedAccounts = storedText ? JSON.parse(storedText).state.accounts : [];
   const accounts = [...storedAccounts.filter(({ id }) => id !== account.id), account];
-  const state = { accounts, activeAccountId: account.id };
 
-  secrets.set(account.tokenRef, secret);
-  storedItems.set(ACCOUNTS_KEY, JSON.stringify({ version: 1, state }));
+  device.secrets.set(account.tokenRef, secret);
+  storeSlice(device, 'accounts', { accounts, activeAccountId: account.id });
   return account;
 }
 
