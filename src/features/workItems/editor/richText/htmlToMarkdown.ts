@@ -1,5 +1,61 @@
-import type * as Converter from './converter';
+import { fromParse5 } from 'hast-util-from-parse5';
+import { toMdast } from 'hast-util-to-mdast';
+import type { Text } from 'mdast';
+import { gfmStrikethroughToMarkdown } from 'mdast-util-gfm-strikethrough';
+import { gfmTableToMarkdown } from 'mdast-util-gfm-table';
+import { gfmTaskListItemToMarkdown } from 'mdast-util-gfm-task-list-item';
+import { toMarkdown, type Handle, type Options } from 'mdast-util-to-markdown';
+import { parseFragment } from 'parse5';
+import { blockHandlers, joinLines } from './blockHandlers';
+import { createInlineHandlers, type References } from './inlineHandlers';
+import type { Verbatim } from './verbatim';
 
-/** Loads the converter and its libraries on first use. */
-export const convertHtmlToMarkdown: typeof Converter.convertHtmlToMarkdown = html =>
-  (require('./converter') as typeof Converter).convertHtmlToMarkdown(html);
+/** The capture group makes `split` keep the matches. */
+const URL_PATTERN = /(https?:\/\/[!#-;=?-~]*[\w/=#])/;
+const INTRAWORD_ESCAPE_PATTERN = /(?<=[a-z\d])\\_(?=[a-z\d])/gi;
+
+/** Escapes text. A bare URL gets angle brackets, or its escapes would become part of the link. */
+const serializeText: Handle = ({ value }: Text, parent, state, info) => {
+  const isLinkText = parent?.type === 'link' || state.stack.includes('label');
+  const parts = isLinkText ? [value] : value.split(URL_PATTERN);
+  return parts
+    .map((part, index) => {
+      const before = index === 0 ? info.before : '>';
+      const after = index === parts.length - 1 ? info.after : '<';
+      return index % 2 === 0
+        ? state.safe(part, { before, after }).replace(INTRAWORD_ESCAPE_PATTERN, '_')
+        : `<${part}>`;
+    })
+    .join('');
+};
+
+/** The app renders every newline as a line break, but a link or a heading must stay on one line. */
+const serializeBreak: Handle = (_node, _parent, { stack }) =>
+  stack.some(construct => /^(label|heading)/.test(construct)) ? '<br>' : '\n';
+
+const SERIALIZER_OPTIONS: Options = {
+  bullet: '-',
+  join: [joinLines],
+  handlers: {
+    text: serializeText,
+    break: serializeBreak,
+    verbatim: ({ value }: Verbatim) => value,
+  },
+  extensions: [
+    gfmStrikethroughToMarkdown(),
+    gfmTableToMarkdown({ tablePipeAlign: false }),
+    gfmTaskListItemToMarkdown(),
+  ],
+};
+
+/** Converts `html` for editing. What Markdown cannot express stays as HTML within the result. */
+export function convertHtmlToMarkdown(html: string): References & { markdown: string } {
+  const references: References = { mentionNames: {}, imageUrls: {} };
+  const tree = toMdast(fromParse5(parseFragment(html)), {
+    handlers: { ...blockHandlers, ...createInlineHandlers(references) },
+    nodeHandlers: { comment: () => undefined },
+  });
+  // Trimming a leading no-break space could turn the text after it into a list or a heading.
+  const markdown = toMarkdown(tree, SERIALIZER_OPTIONS).replace(/^\s*\u00a0(?= *\S)/, '&nbsp;');
+  return { ...references, markdown: markdown.trim() };
+}
