@@ -92,7 +92,7 @@ export const typography = {
   button: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
-  code: { fontFamily: fonts.code, fontSize: 12, lineHeight: 20, fontVariant: ['no-contextual'] },
+  code: { fontFamily: fonts.code, fontSize: 12, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

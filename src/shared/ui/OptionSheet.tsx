@@ -2,7 +2,6 @@ import checkIcon from '@iconify-icons/material-symbols/check-rounded';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FlatList } from 'react-native-actions-sheet';
 import type { QueryState } from '../api';
 import { useIsOffline } from '../device';
 import { spacing } from '../theme';
@@ -12,6 +11,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { OfflineBanner } from './OfflineBanner';
 import { SearchField } from './SearchField';
+import { SheetFlatList } from './SheetScrollViews';
 import { Sheet, useCloseSheet, type SheetProps } from './Sheet';
 import { ListSkeleton } from './Skeleton';
 import { Text } from './Text';
@@ -86,7 +86,7 @@ function OptionList<Value extends OptionValue>(props: OptionSheetProps<Value>) {
       {isSearchable && (
         <SearchField label={t('search')} value={searchText} onChangeText={handleSearch} />
       )}
-      <FlatList
+      <SheetFlatList
         data={options.filter(({ label, caption = '' }) =>
           matchesSearch(`${label} ${caption}`, searchText),
         )}

@@ -2,10 +2,11 @@ import closeIcon from '@iconify-icons/material-symbols/close-rounded';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { defineStyles, radii, spacing } from '../theme';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollViews';
 import { Text } from './Text';
 
 /** Slides the sheet out, unmounts it through `onClose`, and then calls `onClosed`. */
@@ -46,6 +47,8 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
       gestureEnabled
       disableElevation
       defaultOverlayOpacity={0.45}
+      // The backdrop has no label. Screen readers use the Close button.
+      backdropProps={{ accessible: false }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
       onClose={handleHidden}
@@ -72,9 +75,9 @@ export function SheetBody({ isFullWidth, children }: SheetBodyProps) {
   const styles = useStyles();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <SheetScrollView keyboardShouldPersistTaps="handled">
       <View style={isFullWidth ? styles.fullWidthBody : styles.body}>{children}</View>
-    </ScrollView>
+    </SheetScrollView>
   );
 }
 
