@@ -1,1 +1,30 @@
-export const inbox = {};
+export const inbox = {
+  title: 'Inbox',
+  empty: 'Nothing is waiting for you.',
+  emptyDescription: 'Approvals, reviews, failed runs, mentions and your open work appear here.',
+  scopeNote:
+    'Approvals and runs come from your recent projects: {{projects}}. Everything else covers the whole organization.',
+  noProjectsNote: 'Approvals and runs come from the projects you opened recently.',
+  listSeparator: ', ',
+  sections: {
+    approvals: 'Approvals',
+    reviews: 'To review',
+    ownPullRequests: 'Your pull requests',
+    failedRuns: 'Your failed runs',
+    mentions: 'Mentions',
+    assigned: 'Your open work',
+  },
+  reasons: {
+    approval: 'Needs your approval',
+    review: 'Your review is requested',
+    requiredReview: 'Your review is required',
+    teamReview: 'Review for {{teamName}}',
+    rejected: 'Rejected',
+    conflicts: 'Has conflicts',
+    waitingForAuthor: 'Waiting for you',
+    approved: 'Approved',
+    failed: 'Not fixed yet',
+    mentioned: 'You were mentioned',
+    assigned: 'Assigned to you',
+  },
+};

@@ -1,0 +1,22 @@
+import { QueryStatus } from '@reduxjs/toolkit/query/react';
+import { useSelector } from 'react-redux';
+import type { ApiState } from '../../../shared/api';
+import { inboxApi } from '../api/inboxApi';
+import { useInbox } from './useInbox';
+
+/** True once the first screen's requests have settled, or the inbox has started to load anyway. */
+function selectCanLoadInbox({ api }: ApiState): boolean {
+  const queries = Object.values(api.queries);
+  const hasStarted = queries.some(
+    query => query?.endpointName === inboxApi.endpoints.getInboxSection.name,
+  );
+  const isIdle =
+    queries.length > 0 && queries.every(query => query?.status !== QueryStatus.pending);
+  return hasStarted || isIdle;
+}
+
+/** Loads the inbox after the first screen: Android sends only five requests to a host at a time. */
+export function useInboxCount(): number {
+  const { sections } = useInbox(useSelector(selectCanLoadInbox));
+  return sections.reduce((count, { content }) => count + (content?.entries.length ?? 0), 0);
+}

@@ -1,0 +1,4 @@
+export { InboxButton } from './components/InboxButton';
+export { InboxList } from './components/InboxList';
+export { useInboxCount } from './hooks/useInboxCount';
+export { inboxScreens } from './routes';
