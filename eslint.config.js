@@ -8,7 +8,7 @@ const FEATURE_DEPENDENCIES = {
   accounts: [],
   boards: ['people', 'sprints', 'workItems'],
   inbox: ['people', 'pipelines', 'pullRequests', 'workItems'],
-  links: ['accounts'],
+  links: ['accounts', 'pullRequests', 'workItems'],
   people: [],
   pipelines: ['people', 'repos', 'workItems'],
   projects: ['accounts', 'inbox', 'links'],

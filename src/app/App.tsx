@@ -1,3 +1,4 @@
+import { PendingLinkProvider } from '../features/links';
 import { initializeI18n } from '../i18n';
 import type { Services } from '../shared/services';
 import { ErrorBoundary, ToastHost } from '../shared/ui';
@@ -12,7 +13,9 @@ export function App({ services }: { services: Services }) {
     <DeviceProviders services={services}>
       <ErrorBoundary>
         <LaunchScopeProvider>
-          <AccountRouter />
+          <PendingLinkProvider>
+            <AccountRouter />
+          </PendingLinkProvider>
         </LaunchScopeProvider>
       </ErrorBoundary>
       <ToastHost />

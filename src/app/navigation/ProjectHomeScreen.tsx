@@ -11,6 +11,7 @@ import boardsSelectedIcon from '@iconify-icons/material-symbols/view-kanban-roun
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { BoardsTab } from '../../features/boards';
+import { InboxButton } from '../../features/inbox';
 import { PipelinesTab } from '../../features/pipelines';
 import { PullRequestsTab } from '../../features/pullRequests';
 import { ReposTab } from '../../features/repos';
@@ -46,7 +47,7 @@ export function ProjectHomeScreen({ route }: ScreenProps<'ProjectHome'>) {
   const { project } = route.params;
 
   return (
-    <Screen title={project} subtitle={organization} hasTabBar>
+    <Screen title={project} subtitle={organization} headerRight={<InboxButton />} hasTabBar>
       <Tab.Navigator
         backBehavior="none"
         screenOptions={{ headerShown: false }}

@@ -1,5 +1,8 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { useState } from 'react';
 import { accountScreens } from '../../features/accounts';
 import { boardScreens } from '../../features/boards';
+import { inboxScreens } from '../../features/inbox';
 import { LinkProvider } from '../../features/links';
 import { pipelineScreens } from '../../features/pipelines';
 import { projectScreens } from '../../features/projects';
@@ -7,7 +10,7 @@ import { pullRequestScreens } from '../../features/pullRequests';
 import { repoScreens } from '../../features/repos';
 import { settingsScreens } from '../../features/settings';
 import { workItemScreens } from '../../features/workItems';
-import type { ScreenDefinitions } from '../../shared/navigation/routes';
+import type { RouteParams, ScreenDefinitions } from '../../shared/navigation/routes';
 import { ProjectHomeScreen } from './ProjectHomeScreen';
 import { StackNavigator } from './StackNavigator';
 import { useResumedNavigation } from './useResumedNavigation';
@@ -15,6 +18,7 @@ import { useResumedNavigation } from './useResumedNavigation';
 const signedInScreens: ScreenDefinitions = {
   ...projectScreens,
   ProjectHome: { component: ProjectHomeScreen },
+  ...inboxScreens,
   ...workItemScreens,
   ...boardScreens,
   ...pipelineScreens,
@@ -25,11 +29,19 @@ const signedInScreens: ScreenDefinitions = {
 };
 
 export function SignedInNavigator() {
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  const [isReady, setIsReady] = useState(false);
   const resumeProps = useResumedNavigation();
 
   return (
-    <LinkProvider>
-      <StackNavigator screens={signedInScreens} initialRouteName="Projects" {...resumeProps} />
+    <LinkProvider navigator={isReady ? navigationRef : undefined}>
+      <StackNavigator
+        ref={navigationRef}
+        screens={signedInScreens}
+        initialRouteName="Projects"
+        onReady={() => setIsReady(true)}
+        {...resumeProps}
+      />
     </LinkProvider>
   );
 }

@@ -1,1 +1,4 @@
-export { LinkProvider } from './LinkProvider';
+export { LinkProvider } from './components/LinkProvider';
+export { LinkResultRow } from './components/LinkResultRow';
+export { PendingLinkProvider } from './components/PendingLinkProvider';
+export { parseLink } from './model/parseLink';

@@ -1,6 +1,6 @@
 import chevronIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../../shared/hooks';
+import { useFormatters, useRecentProjects } from '../../../shared/hooks';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { Icon, Initials, ListRow } from '../../../shared/ui';
 import type { Project } from '../api/projectsApi';
@@ -9,8 +9,14 @@ export function ProjectRow({ project }: { project: Project }) {
   const { t } = useTranslation('projects');
   const { formatRelativeTime } = useFormatters();
   const navigation = useStackNavigation();
+  const { addRecentProject } = useRecentProjects();
   const { id, name, description, lastUpdated } = project;
   const updatedText = lastUpdated && t('updated', { time: formatRelativeTime(lastUpdated) });
+
+  function handlePress() {
+    navigation.navigate('ProjectHome', { project: name });
+    addRecentProject(name);
+  }
 
   return (
     <ListRow
@@ -20,7 +26,7 @@ export function ProjectRow({ project }: { project: Project }) {
       caption={description || updatedText}
       leading={<Initials id={id} name={name} shape="tile" size={40} />}
       trailing={<Icon source={chevronIcon} />}
-      onPress={() => navigation.navigate('ProjectHome', { project: name })}
+      onPress={handlePress}
     />
   );
 }
