@@ -7,7 +7,7 @@ const typescriptEslint = require('typescript-eslint');
 const FEATURE_DEPENDENCIES = {
   accounts: [],
   boards: ['people', 'sprints', 'workItems'],
-  inbox: ['people', 'pipelines', 'pullRequests', 'workItems'],
+  inbox: ['people', 'pipelines', 'pullRequests', 'settings', 'workItems'],
   links: ['accounts', 'pullRequests', 'workItems'],
   people: [],
   pipelines: ['people', 'repos', 'workItems'],

@@ -5,9 +5,16 @@ import { startTestServer } from './servers';
 import { storePatAccount } from './storedAccounts';
 
 /** Prepares a fake server and a device, so that a test can arrange both before `launch`. */
-export async function prepareApp({ dataset = 'demo', isSignedIn = true } = {}) {
+export async function prepareApp({
+  dataset = 'demo',
+  isSignedIn = true,
+  isInboxCountShown = false,
+} = {}) {
   const server = await startTestServer(dataset);
   const services = createFakeServices(server.url);
+  // The inbox count's background requests would consume overrides meant for the screen under test.
+  const settings = { version: 1, state: { isInboxCountShown } };
+  services.device.storedItems.set('device/settings', JSON.stringify(settings));
   if (isSignedIn) {
     storePatAccount(services);
   }

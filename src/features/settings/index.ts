@@ -1,4 +1,4 @@
 export { AppearanceProvider } from './AppearanceProvider';
 export { diagnosticsSchema, diagnosticsSlice } from './diagnosticsSlice';
 export { settingsScreens } from './routes';
-export { settingsSchema, settingsSlice } from './settingsSlice';
+export { settingsSchema, settingsSlice, useSettings } from './settingsSlice';

@@ -8,13 +8,14 @@ export const LANGUAGE_SETTINGS = ['system', 'en', 'zh'] as const;
 export const settingsSchema = v.object({
   theme: v.fallback(v.picklist(THEME_SETTINGS), 'system'),
   language: v.fallback(v.picklist(LANGUAGE_SETTINGS), 'system'),
+  isInboxCountShown: v.fallback(v.boolean(), true),
 });
 
 type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: (): Settings => ({ theme: 'system', language: 'system' }),
+  initialState: (): Settings => ({ theme: 'system', language: 'system', isInboxCountShown: true }),
   reducers: {
     updateSettings: (state, action: PayloadAction<Partial<Settings>>) => ({
       ...state,

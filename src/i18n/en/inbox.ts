@@ -6,6 +6,8 @@ export const inbox = {
     'Approvals and runs come from your recent projects: {{projects}}. Everything else covers the whole organization.',
   noProjectsNote: 'Approvals and runs come from the projects you opened recently.',
   listSeparator: ', ',
+  showCount: 'Show the count',
+  showCountDescription: 'Checks the inbox whenever Pipit opens. Turn off to use less data.',
   sections: {
     approvals: 'Approvals',
     reviews: 'To review',

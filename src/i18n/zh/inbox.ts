@@ -7,6 +7,8 @@ export const inbox: Translation<'inbox'> = {
   scopeNote: '审批和运行来自你最近的项目：{{projects}}。其他内容涵盖整个组织。',
   noProjectsNote: '审批和运行来自你最近打开的项目。',
   listSeparator: '、',
+  showCount: '显示数量',
+  showCountDescription: '每次打开 Pipit 时检查待办。关闭可节省流量。',
   sections: {
     approvals: '审批',
     reviews: '待评审',

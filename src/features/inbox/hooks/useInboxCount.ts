@@ -1,6 +1,7 @@
 import { QueryStatus } from '@reduxjs/toolkit/query/react';
 import { useSelector } from 'react-redux';
 import type { ApiState } from '../../../shared/api';
+import { useSettings } from '../../settings';
 import { inboxApi } from '../api/inboxApi';
 import { useInbox } from './useInbox';
 
@@ -17,6 +18,8 @@ function selectCanLoadInbox({ api }: ApiState): boolean {
 
 /** Loads the inbox after the first screen: Android sends only five requests to a host at a time. */
 export function useInboxCount(): number {
-  const { sections } = useInbox(useSelector(selectCanLoadInbox));
-  return sections.reduce((count, { content }) => count + (content?.entries.length ?? 0), 0);
+  const [{ isInboxCountShown }] = useSettings();
+  const canLoadInbox = useSelector(selectCanLoadInbox);
+  const { sections } = useInbox(isInboxCountShown && canLoadInbox);
+  return isInboxCountShown ? sections.flatMap(({ content }) => content?.entries ?? []).length : 0;
 }

@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDisclosure } from '../../../shared/hooks';
 import { Screen, Tabs } from '../../../shared/ui';
-import { OrganizationSwitcher, SettingsButton } from '../../accounts';
+import { OrganizationSwitcher, SettingsButton, SwitcherSheet } from '../../accounts';
 import { InboxList, useInboxCount } from '../../inbox';
 import { ProjectSearch } from '../components/ProjectSearch';
 
 export function ProjectsScreen() {
   const { t } = useTranslation(['projects', 'inbox']);
   const [tab, setTab] = useState<'projects' | 'inbox'>('projects');
+  const switcherSheet = useDisclosure();
   const inboxCount = useInboxCount();
 
   return (
     <Screen
       title={t('title')}
-      headerTitle={<OrganizationSwitcher />}
+      headerTitle={<OrganizationSwitcher onPress={switcherSheet.open} />}
       headerRight={<SettingsButton />}
     >
       <Tabs
@@ -25,6 +27,7 @@ export function ProjectsScreen() {
         onChange={setTab}
       />
       {tab === 'projects' ? <ProjectSearch /> : <InboxList />}
+      {switcherSheet.isOpen && <SwitcherSheet onClose={switcherSheet.close} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { AboutSection } from '../components/AboutSection';
 import { AccountsSection, OrganizationSection } from '../components/AccountSections';
 import { AppearanceSection } from '../components/AppearanceSection';
 import { DiagnosticsSection } from '../components/DiagnosticsSection';
+import { InboxSection } from '../components/InboxSection';
 import { LanguageSection } from '../components/LanguageSection';
 import { StorageSection } from '../components/StorageSection';
 
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         <OrganizationSection />
         <AppearanceSection />
         <LanguageSection />
+        <InboxSection />
         <DiagnosticsSection />
         <StorageSection />
         <AboutSection />
