@@ -16,6 +16,8 @@ import { ViewportRow } from './ViewportRow';
 
 /** Keeps a few lines of context above the row that is scrolled to. */
 const SCROLL_PARAMS = { viewOffset: -5 * typography.code.lineHeight };
+/** Keeps a row's edit sheet mounted while the keyboard shrinks the list. */
+const DRAW_DISTANCE_DP = 600;
 
 export interface CodeViewerHandle {
   /** `rowIndex` refers to the next render's rows, so the same handler can also change `rows`. */
@@ -59,6 +61,7 @@ export function ChunkedList<Row>(props: ChunkedListProps<Row>) {
       testID={testID}
       data={createChunks(rows.length, anchor?.rowIndex ?? 0)}
       keyExtractor={(_chunk, chunkIndex) => String(chunkIndex)}
+      drawDistance={DRAW_DISTANCE_DP}
       indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

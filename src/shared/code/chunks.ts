@@ -1,5 +1,5 @@
 /** FlashList lays out every item when it mounts. Chunks divide that cost by this factor. */
-const ROWS_PER_CHUNK = 8;
+const ROWS_PER_CHUNK = 6;
 
 /** Consecutive rows that form one list item. `endIndex` is exclusive. */
 export interface Chunk {

@@ -9,9 +9,11 @@ import type { RepositoryLocator } from '../model/repository';
 
 interface CommitRowProps extends RepositoryLocator {
   commit: Commit;
+  /** Defaults to opening the commit. */
+  onPress?: () => void;
 }
 
-export function CommitRow({ project, repository, commit }: CommitRowProps) {
+export function CommitRow({ project, repository, commit, onPress }: CommitRowProps) {
   const { t } = useTranslation('repos');
   const { formatRelativeTime } = useFormatters();
   const navigation = useStackNavigation();
@@ -19,13 +21,17 @@ export function CommitRow({ project, repository, commit }: CommitRowProps) {
   const subject = splitCommitMessage(commit.comment).subject || t('commit.noMessage');
   const byline = `${author.displayName} · ${formatRelativeTime(date)}`;
 
+  function openCommit() {
+    navigation.navigate('CommitDetail', { project, repository, commitId });
+  }
+
   return (
     <ListRow
       aria-label={subject}
       accessibilityHint={byline}
       title={subject}
       leading={<Avatar identity={author} />}
-      onPress={() => navigation.navigate('CommitDetail', { project, repository, commitId })}
+      onPress={onPress ?? openCommit}
     >
       <View style={styles.details}>
         <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.byline}>
