@@ -22,7 +22,12 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.capture.ts',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: {
     command: 'npm run preview',
