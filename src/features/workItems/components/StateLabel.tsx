@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { defineStyles, radii, spacing, type TextVariant } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
 import { useWorkItemType } from '../hooks/useWorkItemType';
 
-/** `color` is a state's colour from the service. */
+/** `color` comes from the service. White, the colour of a removed state, shows as a ring. */
 export function StateDot({ color }: { color: string | undefined }) {
   const styles = useStyles();
-  return <View style={[styles.dot, { backgroundColor: color }]} />;
+  const isRing = color === undefined || color.toLowerCase() === '#ffffff';
+  return <View style={[styles.dot, isRing ? styles.ring : { backgroundColor: color }]} />;
 }
 
 interface StateLabelProps {
@@ -33,12 +34,6 @@ export function StateLabel({ project, type, state, variant = 'caption' }: StateL
 const useStyles = defineStyles(colors => ({
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
-  // The border keeps the white dot of a removed state visible.
-  dot: {
-    width: 9,
-    height: 9,
-    borderRadius: radii.full,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.outline,
-  },
+  dot: { width: 9, height: 9, borderRadius: radii.full },
+  ring: { borderWidth: 1, borderColor: colors.mutedText },
 }));

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../../shared/theme';
-import { ErrorState, ScrollContent, Skeleton, SkeletonBlock } from '../../../../shared/ui';
+import { ErrorState, FormContent, Skeleton, SkeletonBlock } from '../../../../shared/ui';
 import { toTypeOption } from '../../components/options';
 import type { Editor } from '../hooks/useEditorForm';
 import type { EditorField } from '../model/form';
@@ -50,7 +50,7 @@ export function FormFields({ ref, editor, isLocked, onFieldLayout }: FormFieldsP
     .map(type => toTypeOption(form.project, type));
 
   return (
-    <ScrollContent ref={ref} contentContainerStyle={[styles.grid, isLocked && styles.locked]}>
+    <FormContent ref={ref} contentContainerStyle={[styles.grid, isLocked && styles.locked]}>
       {!form.workItem && (
         <View style={styles.fullWidth}>
           <ChoiceControl
@@ -85,7 +85,7 @@ export function FormFields({ ref, editor, isLocked, onFieldLayout }: FormFieldsP
           )}
         </View>
       )}
-    </ScrollContent>
+    </FormContent>
   );
 }
 

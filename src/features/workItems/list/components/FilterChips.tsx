@@ -48,11 +48,6 @@ export function FilterChips({ project, filters, onChange }: FilterChipsProps) {
 
   return (
     <ChipRow>
-      <SavedQueryChip
-        project={project}
-        value={filters.savedQuery}
-        onChange={savedQuery => onChange({ savedQuery })}
-      />
       <Chip
         label={t('list.assignedToMe')}
         isActive={filters.isAssignedToMe}
@@ -75,6 +70,11 @@ export function FilterChips({ project, filters, onChange }: FilterChipsProps) {
         value={filters.excludedStates ? NOT_DONE : (filters.state ?? null)}
         fallbackLabel={filters.state ?? t('list.notDone')}
         onChange={handleStateChange}
+      />
+      <SavedQueryChip
+        project={project}
+        value={filters.savedQuery}
+        onChange={savedQuery => onChange({ savedQuery })}
       />
     </ChipRow>
   );
