@@ -148,7 +148,7 @@ test('returns to the same organization after a refused refresh and a new sign-in
   storeOAuthAccount(services, { expiresInMs: 0 });
   const removeOverride = server.addOverride(REFUSED_REFRESH);
   launch();
-  await screen.findByText('Sign in again to continue. Your drafts are safe.');
+  await screen.findByText('Sign in again. Your drafts are safe.');
   removeOverride();
 
   await pressButton('Sign in again');

@@ -51,14 +51,15 @@ test('organization of a token account', async ({ page }) => {
 
 test('request log', async ({ page, server }) => {
   await openSettings(page);
-  await page.waitForLoadState('networkidle');
   await clickControl(page, 'switch', 'Record requests');
-  await clickButton(page, 'Request log');
-  await captureState(page, 'settings/request-log-empty');
   server.addOverride({ pathPattern: '/_apis/projects', status: 429, count: 1 });
   await page.reload();
   await clickButton(page, 'Settings');
   await clickButton(page, 'Request log');
   await captureContent(page, 'settings/request-log-content');
-  await captureSheet(page, 'Clear log', 'settings/clear-log-content');
+  await clickButton(page, 'Clear log');
+  await captureState(page, 'settings/clear-log-content');
+  await clickButton(page, 'Clear');
+  await page.getByText('Clear the request log?').waitFor({ state: 'hidden' });
+  await captureState(page, 'settings/request-log-empty');
 });

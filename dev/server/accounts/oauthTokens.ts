@@ -11,7 +11,7 @@ export const LIFETIME_MS_BY_KIND = {
 
 type TokenKind = keyof typeof LIFETIME_MS_BY_KIND;
 
-export interface TokenClaims {
+interface TokenClaims {
   person: Person;
   tenantId: string;
 }

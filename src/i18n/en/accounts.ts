@@ -4,16 +4,13 @@ export const accounts = {
   signIn: 'Sign in',
   signInAgain: 'Sign in again',
   addAccount: 'Add account',
+  addAccountDescription: 'Your other accounts stay signed in, and you can switch at any time.',
   nonAffiliation: 'Pipit is not an official Microsoft product.',
   kind: { oauth: 'Work account', pat: 'Access token' },
   welcome: {
     title: 'Pipit',
     description: 'Your Azure DevOps work, reviews and pipelines, wherever you are.',
     hint: 'No work or school account? Use a token.',
-  },
-  another: {
-    title: 'One more account',
-    description: 'Your other accounts stay signed in, and you can switch at any time.',
   },
   oauth: {
     notConfigured: {
@@ -50,7 +47,7 @@ export const accounts = {
     optionalDescription: 'For people search, approvals, releases and tests.',
   },
   rejected: {
-    oauth: 'Sign in again to continue. Your drafts are safe.',
+    oauth: 'Sign in again. Your drafts are safe.',
     pat: 'Enter a new token to continue. Your drafts are safe.',
   },
   switcher: { title: 'Switch organization' },

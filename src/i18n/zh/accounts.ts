@@ -6,16 +6,13 @@ export const accounts: Translation<'accounts'> = {
   signIn: '登录',
   signInAgain: '重新登录',
   addAccount: '添加账户',
+  addAccountDescription: '其他账户会保持登录，你可以随时切换。',
   nonAffiliation: 'Pipit 不是 Microsoft 官方产品。',
   kind: { oauth: '工作账户', pat: '访问令牌' },
   welcome: {
     title: 'Pipit',
     description: '随时随地处理 Azure DevOps 的工作项、评审和流水线。',
     hint: '没有工作或学校账户？请使用令牌。',
-  },
-  another: {
-    title: '再添加一个账户',
-    description: '其他账户会保持登录，你可以随时切换。',
   },
   oauth: {
     notConfigured: {

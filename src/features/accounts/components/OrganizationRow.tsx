@@ -1,7 +1,7 @@
 import selectedIcon from '@iconify-icons/material-symbols/radio-button-checked';
 import unselectedIcon from '@iconify-icons/material-symbols/radio-button-unchecked';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, Initials, ListRow } from '../../../shared/ui';
+import { Icon, Initials, ListRow, Text } from '../../../shared/ui';
 import type { Organization } from '../model/account';
 
 interface OrganizationRowProps {
@@ -27,16 +27,19 @@ export function OrganizationRow(props: OrganizationRowProps) {
       caption={isTokenRejected ? undefined : `dev.azure.com/${name}`}
       leading={<Initials id={name} name={name} shape="tile" />}
       trailing={
-        <>
-          {isTokenRejected && <Badge label={t('signInAgain')} tone="warning" />}
-          <Icon
-            source={isSelected ? selectedIcon : unselectedIcon}
-            size={22}
-            color={isSelected ? 'primary' : 'mutedText'}
-          />
-        </>
+        <Icon
+          source={isSelected ? selectedIcon : unselectedIcon}
+          size={22}
+          color={isSelected ? 'primary' : 'mutedText'}
+        />
       }
       onPress={onPress}
-    />
+    >
+      {isTokenRejected && (
+        <Text variant="caption" color="warning">
+          {t('signInAgain')}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -9,7 +9,8 @@ import { OAuthSignInButton } from './OAuthSignInButton';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 interface SignInChoicesProps {
-  title: string;
+  /** Omit it below a header. */
+  title?: string;
   description: string;
 }
 
@@ -24,10 +25,14 @@ export function SignInChoices({ title, description }: SignInChoicesProps) {
   return (
     <ScrollContent contentContainerStyle={[styles.content, isLandscape && styles.columns]}>
       <View style={[styles.introduction, isLandscape && styles.column]}>
-        <WelcomeIllustration />
-        <Text role="heading" variant="display" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.illustration}>
+          <WelcomeIllustration />
+        </View>
+        {title ? (
+          <Text role="heading" variant="display">
+            {title}
+          </Text>
+        ) : null}
         <Text color="mutedText" style={styles.description}>
           {description}
         </Text>
@@ -58,7 +63,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flexGrow: 1, flexBasis: 0, maxWidth: 380 },
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  title: { marginTop: spacing.lg, textAlign: 'center' },
+  illustration: { marginBottom: spacing.lg },
   description: { maxWidth: 300, textAlign: 'center' },
   actions: { width: '100%', maxWidth: 420, gap: spacing.lg },
   panel: { padding: spacing.lg },

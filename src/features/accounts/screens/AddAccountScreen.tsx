@@ -7,7 +7,7 @@ export function AddAccountScreen() {
 
   return (
     <Screen title={t('addAccount')}>
-      <SignInChoices title={t('another.title')} description={t('another.description')} />
+      <SignInChoices description={t('addAccountDescription')} />
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import { AccountSummary } from '../components/AccountSummary';
 import { OrganizationList } from '../components/OrganizationList';
 import { OrganizationNameForm } from '../components/OrganizationNameForm';
 import { OrganizationSwitcher } from '../components/OrganizationSwitcher';
-import { SignOutButton } from '../components/SignOutButton';
 import { SwitcherSheet } from '../components/SwitcherSheet';
 
 export function OrganizationPickerScreen({ navigation }: ScreenProps<'OrganizationPicker'>) {
@@ -51,7 +50,6 @@ export function OrganizationPickerScreen({ navigation }: ScreenProps<'Organizati
           variant="secondary"
           onPress={kind === 'pat' ? () => navigation.navigate('AddAccount') : nameSheet.open}
         />
-        {!activeOrg && <SignOutButton account={account} />}
       </ScrollContent>
       {nameSheet.isOpen && (
         <Sheet title={t('picker.enterName')} onClose={nameSheet.close}>

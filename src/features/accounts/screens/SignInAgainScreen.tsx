@@ -7,7 +7,6 @@ import { AccountSummary } from '../components/AccountSummary';
 import { OAuthSignInButton } from '../components/OAuthSignInButton';
 import { OrganizationSwitcher } from '../components/OrganizationSwitcher';
 import { SettingsButton } from '../components/SettingsButton';
-import { SignOutButton } from '../components/SignOutButton';
 import { SwitcherSheet } from '../components/SwitcherSheet';
 import { TokenForm } from '../components/TokenForm';
 
@@ -43,7 +42,6 @@ export function SignInAgainScreen() {
         ) : (
           <OAuthSignInButton rejectedAccount={account} />
         )}
-        <SignOutButton account={account} />
       </FormContent>
       {switcherSheet.isOpen && <SwitcherSheet onClose={switcherSheet.close} />}
     </Screen>
