@@ -43,5 +43,20 @@ export async function fillField(label, text) {
 
 export async function saveAndWaitForDetail() {
   await pressButton('Save');
-  await screen.findByRole('button', { name: 'Edit' });
+  await screen.findByLabelText('Edit');
+}
+
+export async function openNewItemEditor(project = 'Storefront') {
+  const app = await openWorkTab({ dataset: 'empty', project });
+  await pressButton('New work item');
+  await screen.findByLabelText('Tags');
+  return app;
+}
+
+export async function openItemEditor(title) {
+  const app = await openWorkTab();
+  await pressButton(title);
+  await pressButton('Edit');
+  await screen.findByLabelText('Tags');
+  return app;
 }

@@ -15,7 +15,7 @@ const BATCH_REQUEST = { pathPattern: 'Storefront/_apis/wit/workitemsbatch' };
 /** Waits until the rows are exactly those of `expectedIds`, which is in ascending order. */
 function waitForListedIds(expectedIds) {
   return waitFor(() => {
-    const labels = screen.getAllByText(/^#\d+$/).map(({ props }) => props.children);
+    const labels = screen.queryAllByText(/^#\d+$/).map(({ props }) => props.children);
     expect(labels.sort()).toEqual(expectedIds.map(id => `#${id}`));
   });
 }
