@@ -1,16 +1,18 @@
-import { apiPath, createQueryFn, mapOptionalTime, type HttpClient } from '../../../shared/api';
+import {
+  apiPath,
+  createQueryFn,
+  mapIdentity,
+  type HttpClient,
+  type IdentityResponse,
+} from '../../../shared/api';
+import type { Commit } from '../../repos';
 import { fetchWorkItems, type WorkItem } from '../../workItems';
 import type { RunReference } from '../model/run';
-import { getSubjectLine } from './runResponse';
 import { provideRunTag, taggedApi } from './tags';
 
 const MAX_ITEM_COUNT = 50;
 
-export interface RunCommit {
-  id: string;
-  subject?: string;
-  authorName?: string;
-  time?: string;
+export interface RunCommit extends Commit {
   /** The commit's page on its host, such as GitHub. */
   webUrl?: string;
 }
@@ -18,8 +20,9 @@ export interface RunCommit {
 interface ChangeResponse {
   id: string;
   message?: string;
-  author?: { displayName?: string };
-  timestamp?: string;
+  /** An author on GitHub has no id. */
+  author?: Partial<IdentityResponse>;
+  timestamp: string;
   displayUri?: string;
 }
 
@@ -31,12 +34,13 @@ async function fetchRunCommits(
     apiPath`/${project}/_apis/build/builds/${runId}/changes`,
     { params: { includeSourceChange: true, $top: MAX_ITEM_COUNT } },
   );
-  return changes.map(change => ({
-    id: change.id,
-    subject: getSubjectLine(change.message),
-    authorName: change.author?.displayName,
-    time: mapOptionalTime(change.timestamp),
-    webUrl: change.displayUri,
+  return changes.map(({ id, message = '', author, timestamp, displayUri }) => ({
+    commitId: id,
+    comment: message,
+    author: mapIdentity({ ...author, id: author?.id ?? id }),
+    date: timestamp,
+    committedDate: timestamp,
+    webUrl: displayUri,
   }));
 }
 

@@ -1,4 +1,5 @@
 import { mapIdentity, mapOptionalTime, type IdentityResponse } from '../../../shared/api';
+import { splitCommitMessage } from '../../repos';
 import type { Run, RunResult, RunTrigger, SourceRepository } from '../model/run';
 
 export interface RepositoryResponse {
@@ -47,16 +48,13 @@ const TRIGGER_BY_REASON: Partial<Record<string, RunTrigger>> = {
   resourceTrigger: 'pipeline',
 };
 
-export function getSubjectLine(message: string | undefined): string | undefined {
-  return message?.trim().split(/\r?\n/, 1)[0] || undefined;
-}
-
 export function mapRepository({ id, type }: RepositoryResponse): SourceRepository {
   return { id, isAzureGit: type === 'TfsGit' };
 }
 
 export function mapRun(response: RunResponse): Run {
   const { id, status, result = 'none', triggerInfo, repository, validationResults = [] } = response;
+  const message = triggerInfo?.['ci.message'] ?? triggerInfo?.['pr.title'] ?? '';
 
   return {
     id,
@@ -68,7 +66,7 @@ export function mapRun(response: RunResponse): Run {
     // A run that is being retried can still carry the result of its previous attempt.
     result: status === 'completed' && result !== 'none' ? result : null,
     trigger: TRIGGER_BY_REASON[response.reason] ?? 'other',
-    message: getSubjectLine(triggerInfo?.['ci.message'] ?? triggerInfo?.['pr.title']),
+    message: splitCommitMessage(message).subject || undefined,
     repository: repository && mapRepository(repository),
     sourceBranch: response.sourceBranch ?? '',
     sourceVersion: response.sourceVersion,

@@ -6,14 +6,13 @@ import type { Run } from '../model/run';
 /** Returns a handler that opens a commit of the run, or undefined if the commit has no page. */
 export function useCommitPressHandler(
   { project, repository }: Run,
-  { id, webUrl }: Partial<RunCommit>,
+  { commitId, webUrl }: Partial<RunCommit>,
 ) {
   const navigation = useStackNavigation();
   const openLink = useOpenLink();
 
-  if (id && repository?.isAzureGit) {
-    return () =>
-      navigation.push('CommitDetail', { project, repository: repository.id, commitId: id });
+  if (commitId && repository?.isAzureGit) {
+    return () => navigation.push('CommitDetail', { project, repository: repository.id, commitId });
   }
   return webUrl ? () => openLink(webUrl) : undefined;
 }

@@ -14,7 +14,12 @@ import { RunActionBar, RunActionSheet } from '../components/run/RunActions';
 import { RunContent } from '../components/run/RunContent';
 import { useRun } from '../hooks/useRun';
 import type { Approval } from '../model/approval';
-import { getAvailableActions, type RunAction, type RunReference } from '../model/run';
+import {
+  getAvailableActions,
+  getRunReference,
+  type RunAction,
+  type RunReference,
+} from '../model/run';
 
 function getWebPath({ project, runId }: RunReference) {
   return apiPath`/${project}/_build/results?buildId=${runId}`;
@@ -24,10 +29,10 @@ export function RunDetailScreen({ route: { params: reference } }: ScreenProps<'R
   const { t } = useTranslation(['pipelines', 'common']);
   const dispatch = useApiDispatch();
   const menu = useDisclosure();
-  const shareActions = useShareActions(getWebPath(reference));
   const [openAction, setOpenAction] = useState<RunAction>();
   const [openApproval, setOpenApproval] = useState<Approval>();
   const { run, runQuery, timelineQuery } = useRun(reference);
+  const shareActions = useShareActions(getWebPath(run ? getRunReference(run) : reference));
   const actions = run ? getAvailableActions(run) : [];
 
   // Prefetches: the commits load along with the run, and a log then opens in one round trip.

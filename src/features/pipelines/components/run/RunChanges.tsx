@@ -1,9 +1,6 @@
-import chevronIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
-import commitIcon from '@iconify-icons/material-symbols/commit-rounded';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../../../shared/hooks';
-import { Icon, IconTile, ListRow, Section } from '../../../../shared/ui';
-import { getShortCommitId } from '../../../repos';
+import { Section } from '../../../../shared/ui';
+import { CommitRow } from '../../../repos';
 import { WorkItemRow } from '../../../workItems';
 import {
   useListRunCommitsQuery,
@@ -15,19 +12,13 @@ import type { Run, RunReference } from '../../model/run';
 import { QueryErrorNotice } from '../QueryErrorNotice';
 import { PagedRows } from './PagedRows';
 
-/** Unlike a repository's commit, it can be on GitHub or be a TFVC changeset. */
 function RunCommitRow({ run, commit }: { run: Run; commit: RunCommit }) {
-  const { formatRelativeTime } = useFormatters();
   const handlePress = useCommitPressHandler(run, commit);
-  const shortId = getShortCommitId(commit.id);
-  const details = [shortId, commit.authorName, commit.time && formatRelativeTime(commit.time)];
-
   return (
-    <ListRow
-      title={commit.subject ?? shortId}
-      caption={details.filter(Boolean).join(' · ')}
-      leading={<IconTile icon={commitIcon} />}
-      trailing={handlePress && <Icon source={chevronIcon} />}
+    <CommitRow
+      project={run.project}
+      repository={run.repository?.id ?? ''}
+      commit={commit}
       onPress={handlePress}
     />
   );
@@ -45,7 +36,7 @@ export function RunCommits({ run, reference }: { run: Run; reference: RunReferen
     <Section title={t('run.commits')}>
       <PagedRows
         items={commits}
-        renderItem={commit => <RunCommitRow key={commit.id} run={run} commit={commit} />}
+        renderItem={commit => <RunCommitRow key={commit.commitId} run={run} commit={commit} />}
       />
     </Section>
   );

@@ -78,7 +78,10 @@ export function RunContent({
       nodes={nodes}
       header={
         <>
-          <RunHeader run={run} sourceCommit={commits?.find(({ id }) => id === run.sourceVersion)} />
+          <RunHeader
+            run={run}
+            sourceCommit={commits?.find(({ commitId }) => commitId === run.sourceVersion)}
+          />
           <TimelineStatus run={run} timelineQuery={timelineQuery} />
           {waitingApprovalIds !== '' && (
             <RunApprovals key={waitingApprovalIds} run={run} nodes={nodes} onReview={onReview} />

@@ -31,7 +31,7 @@ export function RunHeader({ run, sourceCommit }: RunHeaderProps) {
     pullRequestId && repository?.isAzureGit
       ? { project, repository: repository.id, pullRequestId }
       : undefined;
-  const handleCommitPress = useCommitPressHandler(run, sourceCommit ?? { id: sourceVersion });
+  const handleCommitPress = useCommitPressHandler(run, sourceCommit ?? { commitId: sourceVersion });
   const shortCommitId = getShortCommitId(sourceVersion ?? '');
 
   return (

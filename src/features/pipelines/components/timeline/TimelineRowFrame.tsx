@@ -49,6 +49,8 @@ export function TimelineRowFrame({
 
 const useStyles = defineStyles(colors => ({
   frame: {
+    // Includes both borders. Rows whose heights differ by only 1 dp leave gaps in a FlashList.
+    minHeight: MIN_TOUCH_TARGET_DP + 2,
     marginHorizontal: spacing.lg,
     overflow: 'hidden',
     borderLeftWidth: 1,
@@ -63,7 +65,7 @@ const useStyles = defineStyles(colors => ({
     borderBottomRightRadius: radii.md,
   },
   row: {
-    minHeight: MIN_TOUCH_TARGET_DP,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

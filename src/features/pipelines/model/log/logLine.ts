@@ -1,8 +1,10 @@
 /* A line is `<timestamp> ##[<marker>]<content>`. Both prefixes are optional. */
 const TIMESTAMP_SOURCE = String.raw`\uFEFF?(?:(\d{4}-\d\d-\d\dT[\d:.]+Z) ?)?`;
+const COLOR_CODES_SOURCE = String.raw`(?:\u001b\[[\d;]*m){0,4}`;
 const MARKER_SOURCE = String.raw`##\[(error|warning|section|command|debug|group|endgroup)\]|\[(command)\]`;
-const PREFIX_PATTERN = new RegExp(`^${TIMESTAMP_SOURCE}(?:${MARKER_SOURCE})?`);
-const ALL_PREFIXES_PATTERN = new RegExp(PREFIX_PATTERN, 'gm');
+const PREFIX_PATTERN = new RegExp(
+  `^${TIMESTAMP_SOURCE}(?:${COLOR_CODES_SOURCE}(?:${MARKER_SOURCE}))?`,
+);
 const ALL_TIMESTAMPS_PATTERN = new RegExp(`^${TIMESTAMP_SOURCE}`, 'gm');
 
 const ESCAPE_CHARACTER = '\u001b';
@@ -23,7 +25,7 @@ export function parseLogLine(line: string): LogLine {
   return {
     timestamp,
     marker: (marker ?? commandMarker) as LogMarker | undefined,
-    content: line.slice(prefix.length).trimEnd(),
+    content: line.slice(prefix.length).trimEnd().normalize(),
   };
 }
 
@@ -36,7 +38,7 @@ export function stripTimestamps(text: string): string {
   return text.replace(ALL_TIMESTAMPS_PATTERN, '');
 }
 
-/** Removes the timestamp and the marker from every line of `text`. */
-export function stripPrefixes(text: string): string {
-  return text.replace(ALL_PREFIXES_PATTERN, '');
+/** Removes the timestamp and the marker. */
+export function stripPrefix(line: string): string {
+  return line.replace(PREFIX_PATTERN, '');
 }

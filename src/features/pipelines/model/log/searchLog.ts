@@ -1,5 +1,5 @@
 import type { TextRange } from '../../../../shared/code/spans';
-import { stripAnsi, stripPrefixes } from './logLine';
+import { stripAnsi, stripPrefix } from './logLine';
 import { findLineIndexes, splitText, type SplitText } from './splitText';
 
 const MAX_MATCHES_PER_LINE = 100;
@@ -7,9 +7,28 @@ const MAX_MATCHES_PER_LINE = 100;
 /** The first search of a log builds its index, so opening a log does not pay for it. */
 const searchIndexByLog = new WeakMap<SplitText, SplitText>();
 
-/** Keeps offsets valid: U+0130 is the one character whose lower case is longer than itself. */
-function foldCase(text: string): string {
-  return text.replaceAll('\u0130', 'i').toLowerCase();
+/** Characters that a keyboard types differently, such as the curly quotes that iOS inserts. */
+const EQUIVALENT_CHARACTERS = Object.entries({
+  '\u00a0': ' ',
+  '\u202f': ' ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  // Its lower case has two code units, which would shift the offsets of later matches.
+  İ: 'i',
+});
+
+/** Keeps the offsets of `text` if it is already in normalization form C. */
+function foldText(text: string): string {
+  return EQUIVALENT_CHARACTERS.reduce(
+    (foldedText, [character, equivalent]) => foldedText.replaceAll(character, equivalent),
+    text.normalize(),
+  ).toLowerCase();
+}
+
+function createSearchIndex({ lines }: SplitText): SplitText {
+  return splitText(foldText(stripAnsi(lines.map(stripPrefix).join('\n'))));
 }
 
 /**
@@ -20,16 +39,15 @@ export function searchLog(log: SplitText, searchTerm: string): number[] {
   if (searchTerm === '') {
     return [];
   }
-  const searchIndex =
-    searchIndexByLog.get(log) ?? splitText(foldCase(stripAnsi(stripPrefixes(log.text))));
+  const searchIndex = searchIndexByLog.get(log) ?? createSearchIndex(log);
   searchIndexByLog.set(log, searchIndex);
-  return findLineIndexes(searchIndex, foldCase(searchTerm));
+  return findLineIndexes(searchIndex, foldText(searchTerm));
 }
 
 /** Returns the first occurrences of `searchTerm` in `text`, ignoring case. */
 export function findMatchRanges(text: string, searchTerm: string): TextRange[] {
-  const foldedText = foldCase(text);
-  const foldedTerm = foldCase(searchTerm);
+  const foldedText = foldText(text);
+  const foldedTerm = foldText(searchTerm);
   const ranges: TextRange[] = [];
   let start = searchTerm === '' ? -1 : foldedText.indexOf(foldedTerm);
 
