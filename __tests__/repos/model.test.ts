@@ -54,6 +54,7 @@ test.each([
   ['Merged PR 45: Add facets', ['!45']],
   ['修复#102', ['#102']],
   ['Use #123abc, &#160; C#12 and x!=1', []],
+  ['Truncated within #12…', []],
   ['See https://example.com/#12', []],
 ])('finds the references in "%s"', (message, expectedLinks) => {
   expect(splitReferences(message).flatMap(part => part.link ?? [])).toEqual(expectedLinks);

@@ -11,7 +11,7 @@ export interface GitFile {
 }
 
 /** Every file of a commit, by its absolute path, such as `/src/index.ts`. */
-export type Tree = ReadonlyMap<string, GitFile>;
+type Tree = ReadonlyMap<string, GitFile>;
 
 export interface Commit {
   id: string;

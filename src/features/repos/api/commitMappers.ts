@@ -4,6 +4,7 @@ import type { ChangeType, FileChange } from '../model/fileChange';
 export interface CommitResponse {
   commitId: string;
   comment?: string;
+  commentTruncated?: boolean;
   author: { name?: string; email?: string; date: string; imageUrl?: string };
   committer?: { date: string };
   parents?: string[];
@@ -29,7 +30,7 @@ export function mapCommit(response: CommitResponse): Commit {
   const { name, email = '', date, imageUrl } = response.author;
   return {
     commitId: response.commitId,
-    comment: response.comment ?? '',
+    comment: (response.comment ?? '') + (response.commentTruncated ? '…' : ''),
     author: { id: email, displayName: name ?? email, uniqueName: email, imageUrl },
     date,
     committedDate: response.committer?.date ?? date,
@@ -50,7 +51,8 @@ function mapFileChange(response: ChangeResponse): FileChange {
   const changeType = getChangeType(response);
   const originalPath = response.sourceServerItem ?? response.originalPath;
   // A deletion or a pure rename can report its one blob under either name.
-  const oldObjectId = item.originalObjectId ?? item.objectId;
+  const oldObjectId =
+    item.originalObjectId ?? (hasFlag(response, 'edit') ? undefined : item.objectId);
 
   return {
     path: item.path ?? originalPath ?? '',

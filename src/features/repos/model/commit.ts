@@ -3,8 +3,11 @@ import type { RepositoryLocator } from './repository';
 
 const SHORT_COMMIT_ID_LENGTH = 8;
 
-/** Matches `#123`, `!45`, and the `PR 45` of the service's own merge messages. */
-const REFERENCE_PATTERN = /((?<![\w&/])[#!][1-9]\d{0,8}\b|(?<=\bMerged )PR [1-9]\d{0,8}\b)/;
+/**
+ * Matches `#123`, `!45`, and the `PR 45` of the service's own merge messages. A number before `…`
+ * is excluded, because a truncated message can end within it.
+ */
+const REFERENCE_PATTERN = /((?:(?<![\w&/])[#!]|(?<=\bMerged )PR )[1-9]\d{0,8})(?![\w…])/;
 
 export interface Commit {
   commitId: string;

@@ -11,10 +11,14 @@ interface ImageDiffProps {
 
 export function ImageDiff({ locator, change }: ImageDiffProps) {
   const { t } = useTranslation('repos');
-  const versions = [
-    { title: t('diff.before'), objectId: change.oldObjectId },
-    { title: t('diff.after'), objectId: change.newObjectId },
-  ];
+  const { oldObjectId, newObjectId } = change;
+  const hasTwoVersions = oldObjectId && newObjectId && oldObjectId !== newObjectId;
+  const versions = hasTwoVersions
+    ? [
+        { title: t('diff.before'), objectId: oldObjectId },
+        { title: t('diff.after'), objectId: newObjectId },
+      ]
+    : [{ title: t('file.preview'), objectId: newObjectId ?? oldObjectId }];
 
   return (
     <>

@@ -7,7 +7,7 @@ import type { FileDiff } from './fileDiff';
 const SEARCH_RADIUS = 4;
 const MAX_WORD_EDIT_COUNT = 40;
 /** Below this share of unchanged text, two lines are unrelated and emphasis would be noise. */
-const MIN_UNCHANGED_RATIO = 0.5;
+const MIN_UNCHANGED_RATIO = 0.4;
 
 /** Returns the combined length of the common prefix and the common suffix. */
 function measureSimilarity(left: string, right: string): number {
