@@ -21,7 +21,7 @@ export const TEST_LOGINS: TestLogin[] = [
     organization: 'northwind',
     token: 'dev-token-work-only',
     alias: 'lena',
-    deniedPathPattern: /_apis\/(git|policy|build|pipelines|release|test|graph|identities)|_odata/,
+    deniedPathPattern: /_apis\/(git|policy|build|pipelines|release|test|graph|identities)/,
   },
 ];
 

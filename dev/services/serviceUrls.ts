@@ -6,6 +6,5 @@ export function getFakeServiceUrls(serverUrl: string): ServiceUrls {
     identity: `${serverUrl}/vssps.dev.azure.com`,
     globalIdentity: `${serverUrl}/app.vssps.visualstudio.com`,
     release: `${serverUrl}/vsrm.dev.azure.com`,
-    analytics: `${serverUrl}/analytics.dev.azure.com`,
   };
 }

@@ -5,5 +5,4 @@ export const serviceUrls: ServiceUrls = {
   identity: 'https://vssps.dev.azure.com',
   globalIdentity: 'https://app.vssps.visualstudio.com',
   release: 'https://vsrm.dev.azure.com',
-  analytics: 'https://analytics.dev.azure.com',
 };

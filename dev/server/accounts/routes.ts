@@ -11,12 +11,7 @@ import { entraRoutes } from './entraRoutes';
 
 const GLOBAL_API = '/app.vssps.visualstudio.com/_apis';
 
-const ORGANIZATION_HOSTS = [
-  'dev.azure.com',
-  'vssps.dev.azure.com',
-  'vsrm.dev.azure.com',
-  'analytics.dev.azure.com',
-];
+const ORGANIZATION_HOSTS = ['dev.azure.com', 'vssps.dev.azure.com', 'vsrm.dev.azure.com'];
 
 /** Must be mounted first, because it authenticates the routes of every other area. */
 export const accountRoutes = createRouter();

@@ -9,7 +9,6 @@ const SCOPE_BY_ROUTE: [RegExp, string][] = [
   [/_apis\/identities/, 'Identity (Read)'],
   [/_apis\/(projects|teams)/, 'Project and Team (Read)'],
   [/_apis\/(profile|accounts)/, 'User Profile (Read)'],
-  [/_odata\//, 'Analytics (Read)'],
 ];
 
 export function getRequiredScope(routeTemplate: string): string | undefined {

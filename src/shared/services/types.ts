@@ -6,7 +6,6 @@ export interface ServiceUrls {
   identity: string;
   globalIdentity: string;
   release: string;
-  analytics: string;
 }
 
 export interface SecureStorage {
