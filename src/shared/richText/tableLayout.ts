@@ -1,7 +1,7 @@
-const CHARACTER_WIDTH_DP = 8;
-const CELL_PADDING_DP = 24;
+const CHARACTER_WIDTH_DP = 7;
+const CELL_PADDING_DP = 28;
 const MIN_COLUMN_WIDTH_DP = 56;
-const MAX_COLUMN_WIDTH_DP = 200;
+const MAX_COLUMN_WIDTH_DP = 180;
 const MAX_COLUMN_SPAN = 50;
 
 export interface TableCell<Content> {

@@ -49,12 +49,8 @@ function reviseWorkItem(context: RouteContext, comment: Comment): void {
 
 export const commentRoutes = createRouter();
 
-commentRoutes.use(`${COMMENTS_ROUTE}/*`, (context, next) => {
-  requirePreviewVersion(context);
-  return next();
-});
-
 commentRoutes.get(COMMENTS_ROUTE, context => {
+  requirePreviewVersion(context);
   const item = getWorkItem(context);
   const { $top = MAX_PAGE_SIZE, $expand, continuationToken = '', order } = context.req.query();
   const comments = order === 'asc' ? listComments(item) : listComments(item).reverse();
@@ -73,6 +69,7 @@ commentRoutes.get(COMMENTS_ROUTE, context => {
 });
 
 commentRoutes.post(COMMENTS_ROUTE, async context => {
+  requirePreviewVersion(context);
   const item = getWorkItem(context);
   const comment = addComment(item, { ...(await readContent(context)), author: context.var.user });
   reviseWorkItem(context, comment);
@@ -80,6 +77,7 @@ commentRoutes.post(COMMENTS_ROUTE, async context => {
 });
 
 commentRoutes.patch(`${COMMENTS_ROUTE}/:commentId`, async context => {
+  requirePreviewVersion(context);
   const comment = getOwnComment(context);
   Object.assign(comment, await readContent(context), {
     version: comment.version + 1,
@@ -90,6 +88,7 @@ commentRoutes.patch(`${COMMENTS_ROUTE}/:commentId`, async context => {
 });
 
 commentRoutes.delete(`${COMMENTS_ROUTE}/:commentId`, context => {
+  requirePreviewVersion(context);
   const comment = getOwnComment(context);
   comment.isDeleted = true;
   reviseWorkItem(context, comment);

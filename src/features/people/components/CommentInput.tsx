@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput as NativeTextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 import type { Identity } from '../../../shared/api';
-import { defineStyles, radii, spacing } from '../../../shared/theme';
+import { defineStyles, MIN_TOUCH_TARGET_DP, radii, spacing } from '../../../shared/theme';
 import { TextInput } from '../../../shared/ui';
 import {
   findMentionQuery,
@@ -36,6 +36,9 @@ export function CommentInput(props: CommentInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const [cursorIndex, setCursorIndex] = useState(0);
   const mentionQuery = findMentionQuery(draft, cursorIndex);
+  const { fontScale } = useWindowDimensions();
+  // Returns the field to one line once its text has been sent.
+  const emptyStyle = draft.text === '' && { height: MIN_TOUCH_TARGET_DP * fontScale };
 
   function handleMention(query: MentionQuery, person: Identity) {
     const nextDraft = insertMention(draft, query, person);
@@ -61,7 +64,12 @@ export function CommentInput(props: CommentInputProps) {
           aria-label={label ?? t('label')}
           placeholder={placeholder ?? t('placeholder')}
           value={draft.text}
-          style={[styles.input, isExpanded && styles.expanded, isFocused && styles.focused]}
+          style={[
+            styles.input,
+            emptyStyle,
+            isExpanded && styles.expanded,
+            isFocused && styles.focused,
+          ]}
           onChangeText={text => onChange({ ...draft, text })}
           onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
           onFocus={() => setIsFocused(true)}

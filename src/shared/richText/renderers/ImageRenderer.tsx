@@ -9,6 +9,13 @@ import { Badge, showErrorToast, Skeleton, SkeletonBlock, Touchable, useOpenFile 
 import { useRichTextHandlers } from '../RichTextContext';
 
 const PLACEHOLDER_HEIGHT_DP = 200;
+const UNVERSIONED_ATTACHMENT_PATTERN = /\/_apis\/wit\/attachments\/(?!.*api-version=)/i;
+
+/** The service's editor embeds an attachment by a URL with no `api-version`. */
+function addApiVersion(url: string): string {
+  const separator = url.includes('?') ? '&' : '?';
+  return UNVERSIONED_ATTACHMENT_PATTERN.test(url) ? `${url}${separator}api-version=7.1` : url;
+}
 
 /** Returns undefined while the image at `uri` loads, and null if it cannot be measured. */
 function useImageSize(uri: string | undefined): ImageSize | null | undefined {
@@ -34,7 +41,7 @@ export function ImageRenderer({ tnode }: CustomRendererProps<TBlock>) {
   const { onLinkPress, resolveImageUrl } = useRichTextHandlers();
   const openFile = useOpenFile();
   const { src = '', alt, width: widthAttribute } = tnode.attributes;
-  const url = resolveImageUrl(src.trim());
+  const url = addApiVersion(resolveImageUrl(src.trim()));
   const { uri, hasFailed } = useImageUri(url);
   const size = useImageSize(uri);
   const isDataUri = /^data:/i.test(url);

@@ -35,7 +35,12 @@ export function TableRenderer({ tnode, style }: CustomRendererProps<TBlock>) {
   return (
     <View style={style}>
       {caption && <TNodeChildrenRenderer tnode={caption} />}
-      <ScrollView horizontal style={styles.frame} contentContainerStyle={styles.grid}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        style={styles.frame}
+        contentContainerStyle={styles.grid}
+      >
         <View style={styles.grid}>
           {rows.map((slots, rowIndex) => (
             <View key={rowIndex} style={[styles.row, rowIndex > 0 && styles.dividedRow]}>

@@ -114,6 +114,6 @@ export function getLinkReference(link: Link): string {
     case 'run':
       return String(link.runId);
     case 'hyperlink':
-      return link.url.replace(/^https?:\/\//i, '');
+      return /^https?:\/\/([^/?#]+)/i.exec(link.url)?.[1] ?? link.url;
   }
 }
