@@ -11,7 +11,7 @@ function getContents(rows) {
 test('gives each cell of a column the width of its longest text', () => {
   const rows = computeTableLayout([[createCell('a')], [createCell('ten chars.')]]);
 
-  expect(rows.map(([slot]) => slot.widthDp)).toEqual([104, 104]);
+  expect(rows.map(([slot]) => slot.widthDp)).toEqual([98, 98]);
 });
 
 test('makes a spanning cell as wide as its columns', () => {

@@ -6,7 +6,7 @@ export const workItemDetail = {
     description: "The description, links and comments load when you're back online.",
   },
   fields: {
-    createdBy: 'Created {{date}} by',
+    createdBy: 'Created by',
     yes: 'Yes',
     no: 'No',
   },

@@ -5,7 +5,7 @@ export const workItemDetail: Translation<'workItemDetail'> = {
   reload: '重新加载',
   offline: { message: '其余内容需要联网', description: '恢复联网后将加载描述、链接和评论。' },
   fields: {
-    createdBy: '创建者（{{date}}）',
+    createdBy: '创建者',
     yes: '是',
     no: '否',
   },

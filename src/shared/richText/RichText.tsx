@@ -6,7 +6,7 @@ import {
 } from '@native-html/render';
 import { useWindowDimensions } from 'react-native';
 import { useOpenLink } from '../navigation/LinkContext';
-import { useTheme } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { darkEngineConfig, lightEngineConfig } from './engineConfig';
 import { convertMarkdownToHtml, type MarkdownOptions } from './markdown';
 import { BodyRenderer } from './renderers/BodyRenderer';
@@ -25,6 +25,7 @@ const RENDER_CONFIG: RenderHTMLConfig = {
   enableExperimentalGhostLinesPrevention: true,
   enableExperimentalMarginCollapsing: true,
   defaultTextProps: { selectable: true },
+  renderersProps: { ul: { markerBoxStyle: { paddingRight: spacing.xs } } },
   renderers: {
     a: LinkRenderer,
     body: BodyRenderer,

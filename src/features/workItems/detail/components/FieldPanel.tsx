@@ -30,7 +30,7 @@ function FieldCell({ label, text }: { label: string; text: string }) {
 export function FieldPanel({ workItem, definitions }: FieldPanelProps) {
   const { t } = useTranslation('workItemDetail');
   const formatFieldValue = useFieldFormatter();
-  const { 'System.CreatedBy': createdBy, [FIELD.createdDate]: createdDate } = workItem.fields;
+  const createdBy = workItem.fields['System.CreatedBy'];
   const values = {
     ...workItem.fields,
     [FIELD.iterationPath]: workItem.iterationPath,
@@ -46,11 +46,8 @@ export function FieldPanel({ workItem, definitions }: FieldPanelProps) {
         {fields.map(({ referenceName, name, value, dataType }) => (
           <FieldCell key={referenceName} label={name} text={formatFieldValue(value, dataType)} />
         ))}
-        {createdBy && createdDate ? (
-          <FieldCell
-            label={t('fields.createdBy', { date: formatFieldValue(createdDate, 'dateTime') })}
-            text={formatFieldValue(createdBy, 'identity')}
-          />
+        {createdBy ? (
+          <FieldCell label={t('fields.createdBy')} text={formatFieldValue(createdBy, 'identity')} />
         ) : null}
       </View>
       {workItem.tags.length > 0 && (
