@@ -74,6 +74,7 @@ export const pullRequests = {
     blocked_other: '{{count}} checks block completion',
     unknown: "Couldn't load the branch policies",
     autoCompleteSetBy: '{{name}} set auto-complete',
+    merging: 'Merging…',
     optional: 'Optional',
     nameSeparator: ', ',
     draft: 'Still a draft',

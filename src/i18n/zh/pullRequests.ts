@@ -71,6 +71,7 @@ export const pullRequests: Translation<'pullRequests'> = {
     blocked_other: '{{count}} 项检查阻止完成',
     unknown: '无法加载分支策略',
     autoCompleteSetBy: '{{name}} 设置了自动完成',
+    merging: '正在合并…',
     optional: '可选',
     nameSeparator: '、',
     draft: '仍是草稿',

@@ -15,6 +15,8 @@ import { PullRequestSummary } from './PullRequestSummary';
 // Past these limits the summary would crowd out the tabs, so it scrolls with Overview instead.
 const MIN_PINNED_WINDOW_HEIGHT_DP = 720;
 const MAX_PINNED_TITLE_LENGTH = 100;
+/** In a narrower window, the counts would push the last tab out of view. */
+const MIN_COUNTS_WINDOW_WIDTH_DP = 375;
 
 export type DetailTab = 'overview' | 'files' | 'discussion' | 'commits';
 
@@ -28,11 +30,12 @@ interface DetailTabsProps {
 export function DetailTabs({ review, pullRequest, tab, onTabChange }: DetailTabsProps) {
   const { t } = useTranslation('pullRequests');
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [threadFilter, setThreadFilter] = useState<ThreadFilter>('everything');
   const [isSinceVote, setIsSinceVote] = useState(false);
-  const fileCount = review.changesQuery.currentData?.length;
-  const threadCount = getCommentThreads(review.threadsQuery.currentData).length;
+  const hasCounts = width >= MIN_COUNTS_WINDOW_WIDTH_DP;
+  const fileCount = hasCounts ? review.changesQuery.currentData?.length : 0;
+  const threadCount = hasCounts ? getCommentThreads(review.threadsQuery.currentData).length : 0;
   const isSummaryPinned =
     height / fontScale >= MIN_PINNED_WINDOW_HEIGHT_DP &&
     pullRequest.title.length <= MAX_PINNED_TITLE_LENGTH;

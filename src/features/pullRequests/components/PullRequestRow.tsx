@@ -90,6 +90,6 @@ export function PullRequestRow({ pullRequest, showsProject, badge }: PullRequest
 
 const styles = StyleSheet.create({
   location: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  people: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  people: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginVertical: -2 },
   byline: { flex: 1 },
 });

@@ -1,17 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiDispatch } from '../../../shared/api';
+import { useApiDispatch, type QueryState } from '../../../shared/api';
 import { usePolling } from '../../../shared/hooks';
 import { showToast } from '../../../shared/ui';
 import { getTag, PULL_REQUEST_LIST_TAG, taggedApi } from '../api/tags';
 import { getMergeOutcome } from '../model/completion';
-import type { Review } from './useReview';
+import type { PullRequest } from '../model/pullRequest';
 
 const MERGE_POLL_INTERVAL_MS = 1500;
 const AUTO_COMPLETE_POLL_INTERVAL_MS = 10_000;
 
 /** Follows the service's asynchronous merges: a completion, auto-complete or a conflict check. */
-export function useMergeProgress({ key: { pullRequestId }, pullRequest, detailQuery }: Review) {
+export function useMergeProgress(
+  pullRequestId: number,
+  pullRequest: PullRequest | undefined,
+  detailQuery: QueryState,
+) {
   const { t } = useTranslation('pullRequests');
   const dispatch = useApiDispatch();
   const [isCompletionRequested, setIsCompletionRequested] = useState(false);

@@ -10,6 +10,7 @@ import type { DetailParams } from '../model/detailParams';
 import { findIteration, findLastVotedIteration, MERGE_BASE } from '../model/iteration';
 import { isBuildInProgress } from '../model/policy';
 import { useComparison } from './useComparison';
+import { useMergeProgress } from './useMergeProgress';
 
 const BUILD_POLL_INTERVAL_MS = 10_000;
 
@@ -32,6 +33,7 @@ export function useReview({ project, repository, pullRequestId, placeholder }: D
     BUILD_POLL_INTERVAL_MS,
     isActive && evaluations.some(isBuildInProgress),
   );
+  const mergeProgress = useMergeProgress(pullRequestId, pullRequest, detailQuery);
 
   // The files shown and the commit sent at completion stay at the first version that loaded. A
   // refetch only reports a newer one, until the user calls `acceptLatestCommit`.
@@ -69,6 +71,7 @@ export function useReview({ project, repository, pullRequestId, placeholder }: D
     changesQuery,
     trackedThreadsQuery,
     refetchAll,
+    ...mergeProgress,
     /** All changes up to the reviewed commit. */
     comparison,
     /** The changes after the user's last vote. Absent unless a push has followed it. */

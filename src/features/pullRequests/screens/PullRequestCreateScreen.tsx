@@ -5,10 +5,10 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
 import {
   Button,
+  FormContent,
   MutationButton,
   RowGroup,
   Screen,
-  ScrollContent,
   showErrorToast,
   showToast,
   SwitchRow,
@@ -57,7 +57,7 @@ export function PullRequestCreateScreen({ route, navigation }: ScreenProps<'Pull
         />
       }
     >
-      <ScrollContent>
+      <FormContent>
         <RepositoryField form={form} />
         <BranchField form={form} field="sourceBranch" />
         <BranchField form={form} field="targetBranch" />
@@ -98,7 +98,7 @@ export function PullRequestCreateScreen({ route, navigation }: ScreenProps<'Pull
         {form.hasChanges && (
           <Button label={t('create.discard')} variant="text" onPress={form.discardDraft} />
         )}
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

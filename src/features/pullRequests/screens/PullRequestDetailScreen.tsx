@@ -8,7 +8,6 @@ import { ActionBar } from '../components/actions/ActionBar';
 import { DetailTabs, type DetailTab } from '../components/DetailTabs';
 import { DiscussionComposer } from '../components/threads/DiscussionComposer';
 import { PullRequestMenu } from '../components/actions/PullRequestMenu';
-import { useMergeProgress } from '../hooks/useMergeProgress';
 import { useReview } from '../hooks/useReview';
 import type { DetailParams } from '../model/detailParams';
 
@@ -17,7 +16,6 @@ function PullRequestDetail({ params }: { params: DetailParams }) {
   const [tab, setTab] = useState<DetailTab>('overview');
   const menu = useDisclosure();
   const review = useReview(params);
-  const { isMerging, trackCompletion } = useMergeProgress(review);
   const { pullRequest } = review;
   const title = t('detail.title', { id: params.pullRequestId });
 
@@ -32,12 +30,7 @@ function PullRequestDetail({ params }: { params: DetailParams }) {
   }
 
   const actionBar = pullRequest.status !== 'completed' && (
-    <ActionBar
-      review={review}
-      pullRequest={pullRequest}
-      isMerging={isMerging}
-      onMergeQueued={trackCompletion}
-    />
+    <ActionBar review={review} pullRequest={pullRequest} />
   );
   return (
     <Screen

@@ -7,24 +7,22 @@ import { spacing } from '../../../../shared/theme';
 import { MutationButton } from '../../../../shared/ui';
 import { usePullRequestUpdate } from '../../hooks/usePullRequestUpdate';
 import type { Review } from '../../hooks/useReview';
-import { findReviewer, type PullRequest } from '../../model/pullRequest';
+import { findReviewer, VOTES, type PullRequest } from '../../model/pullRequest';
 import { CompleteButton } from './CompleteButton';
 import { VoteButton } from './VoteButton';
 
 interface ActionBarProps {
   review: Review;
   pullRequest: PullRequest;
-  isMerging: boolean;
-  onMergeQueued: () => void;
 }
 
 /** The main actions of a pull request that is not completed. */
-export function ActionBar(props: ActionBarProps) {
-  const { review, pullRequest } = props;
+export function ActionBar({ review, pullRequest }: ActionBarProps) {
   const { t } = useTranslation('pullRequests');
   const userId = useCurrentUser()?.id;
   const updatePullRequest = usePullRequestUpdate(review.key);
-  const isVoteDue = pullRequest.createdBy.id !== userId && !findReviewer(pullRequest, userId)?.vote;
+  const vote = findReviewer(pullRequest, userId)?.vote ?? VOTES.none;
+  const isVoteDue = pullRequest.createdBy.id !== userId && vote <= VOTES.none;
 
   if (pullRequest.status === 'abandoned') {
     return (
@@ -56,7 +54,8 @@ export function ActionBar(props: ActionBarProps) {
         style={styles.button}
       />
       <CompleteButton
-        {...props}
+        review={review}
+        pullRequest={pullRequest}
         variant={isVoteDue ? 'secondary' : 'primary'}
         style={styles.button}
       />
@@ -71,5 +70,5 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginVertical: spacing.sm,
   },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '36%' },
+  button: { flex: 1, paddingHorizontal: spacing.xxs },
 });

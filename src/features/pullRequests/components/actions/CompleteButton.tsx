@@ -18,17 +18,13 @@ interface CompleteButtonProps {
   pullRequest: PullRequest;
   variant: 'primary' | 'secondary';
   style: StyleProp<ViewStyle>;
-  isMerging: boolean;
-  /** Called when the service has accepted the completion, before it has merged. */
-  onMergeQueued: () => void;
 }
 
-export function CompleteButton(props: CompleteButtonProps) {
-  const { review, pullRequest, isMerging, onMergeQueued, ...buttonProps } = props;
+export function CompleteButton({ review, pullRequest, ...buttonProps }: CompleteButtonProps) {
   const { t } = useTranslation('pullRequests');
   const sheet = useDisclosure();
   const updatePullRequest = usePullRequestUpdate(review.key);
-  const { reviewedCommitId, detailQuery } = review;
+  const { reviewedCommitId, detailQuery, isMerging, trackCompletion } = review;
 
   async function handleFailure(error: unknown) {
     if (toApiError(error).typeKey !== SOURCE_MOVED_TYPE_KEY) {
@@ -47,7 +43,7 @@ export function CompleteButton(props: CompleteButtonProps) {
       status: 'completed',
       lastMergeSourceCommit: { commitId },
       completionOptions,
-    }).then(onMergeQueued, handleFailure);
+    }).then(trackCompletion, handleFailure);
   }
 
   return (

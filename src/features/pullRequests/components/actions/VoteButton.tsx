@@ -40,7 +40,7 @@ export function VoteButton({ pullRequestKey, pullRequest, ...buttonProps }: Vote
         {...buttonProps}
         label={t('vote.title')}
         caption={voteName && t(`vote.results.${voteName}`)}
-        icon={voteName ? VOTE_ICONS[voteName].source : voteIcon}
+        icon={voteName ? undefined : voteIcon}
         isPending={isPending}
         onPress={sheet.open}
       />

@@ -24,6 +24,9 @@ export function MergePanel({ review, pullRequest, onShowUnresolved }: MergePanel
   const { policiesQuery, threadsQuery } = review;
   const policies = policiesQuery.currentData;
 
+  if (review.isMerging) {
+    return <Notice message={t('checks.merging')} tone="merged" icon={mergeIcon} />;
+  }
   if (!policies && !policiesQuery.error) {
     return (
       <Skeleton>

@@ -1,7 +1,9 @@
 import discussionIcon from '@iconify-icons/material-symbols/forum-outline-rounded';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../../../../shared/api';
 import { spacing } from '../../../../shared/theme';
 import {
   Chip,
@@ -13,7 +15,13 @@ import {
 } from '../../../../shared/ui';
 import type { Review } from '../../hooks/useReview';
 import { useThreadControls, type ThreadControls } from '../../hooks/useThreadControls';
-import { filterThreads, THREAD_FILTERS, type Thread, type ThreadFilter } from '../../model/thread';
+import {
+  filterThreads,
+  getCommentThreads,
+  THREAD_FILTERS,
+  type Thread,
+  type ThreadFilter,
+} from '../../model/thread';
 import { ReplySheet } from './ReplySheet';
 import { SystemEventRow } from './SystemEventRow';
 import { ThreadCard } from './ThreadCard';
@@ -21,6 +29,8 @@ import { ThreadLocation } from './ThreadLocation';
 
 // Anchoring would hide a new thread above the one that was first.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** Taller than a keyboard, so that a comment stays mounted while its edit sheet is open. */
+const DRAW_DISTANCE_DP = 600;
 
 interface DiscussionRowProps {
   review: Review;
@@ -60,6 +70,16 @@ export function DiscussionTab({ review, filter, onFilterChange }: DiscussionTabP
       ? { message: t('threads.allResolved') }
       : { message: t('threads.empty'), description: t('threads.emptyDescription') };
 
+  // A thread that the user has just posted appears at the top.
+  const listRef = useRef<FlashListRef<Thread>>(null);
+  const userId = useCurrentUser()?.id;
+  const latestOwnThreadId = getCommentThreads(allThreads).findLast(
+    ({ comments }) => comments[0]?.author.id === userId,
+  )?.id;
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: true });
+  }, [latestOwnThreadId]);
+
   const filterChips = (
     <ChipRow>
       {THREAD_FILTERS.map(value => (
@@ -87,7 +107,9 @@ export function DiscussionTab({ review, filter, onFilterChange }: DiscussionTabP
             </ScrollContent>
           ) : (
             <FlashList
+              ref={listRef}
               data={threads}
+              drawDistance={DRAW_DISTANCE_DP}
               keyExtractor={thread => String(thread.id)}
               getItemType={thread => thread.kind}
               ListHeaderComponent={filterChips}

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
   text: { flex: 1 },
 });
