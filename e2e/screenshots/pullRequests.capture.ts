@@ -92,7 +92,11 @@ test('pull request actions', async ({ page, server }) => {
     await captureState(page, `pullRequests/${name}-sheet`);
     await clickButton(page, 'Cancel');
   }
+});
 
+test('source branch moved', async ({ page, server }) => {
+  await openPullRequest(page, server, 43);
+  await page.getByText('Ready to complete').waitFor();
   const { repository, sourceBranch: branch, author } = getStoredPullRequest(server, 43);
   addCommit(repository, { branch, author, message: 'Sort the facets' });
   await clickButton(page, 'Complete');

@@ -75,7 +75,7 @@ export function DetailTabs({ review, pullRequest, tab, onTabChange }: DetailTabs
       />
       {tab === 'overview' && (
         <>
-          <QueryStatus query={review.detailQuery} />
+          <QueryStatus query={{ ...review.detailQuery, refetch: review.refetchAll }} />
           <OverviewTab
             review={review}
             pullRequest={pullRequest}

@@ -1,4 +1,4 @@
-import abandonedIcon from '@iconify-icons/material-symbols/block';
+import abandonedIcon from '@iconify-icons/material-symbols/block-outline';
 import failedIcon from '@iconify-icons/material-symbols/cancel-rounded';
 import suggestionsIcon from '@iconify-icons/material-symbols/check-circle-outline-rounded';
 import passedIcon from '@iconify-icons/material-symbols/check-circle-rounded';

@@ -1,15 +1,19 @@
 import type { PullRequest, PullRequestKey } from './pullRequest';
 
+const LISTED_DESCRIPTION_LENGTH = 400;
+
 export interface DetailParams extends PullRequestKey {
   /** Shown until the pull request has loaded, and offline. A link provides none. */
   placeholder?: PullRequest;
 }
 
 export function getDetailParams(pullRequest: PullRequest): DetailParams {
+  const { description = '' } = pullRequest;
+  const ellipsis = description.length === LISTED_DESCRIPTION_LENGTH ? '…' : '';
   return {
     project: pullRequest.projectName,
     repository: pullRequest.repositoryId,
     pullRequestId: pullRequest.id,
-    placeholder: pullRequest,
+    placeholder: { ...pullRequest, description: description + ellipsis },
   };
 }

@@ -2,15 +2,12 @@ import autoCompleteIcon from '@iconify-icons/material-symbols/bolt-outline-round
 import mergeIcon from '@iconify-icons/material-symbols/merge-rounded';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radii } from '../../../../shared/theme';
-import { Notice, RowGroup, Skeleton, SkeletonBlock } from '../../../../shared/ui';
+import { ListSkeleton, Notice, RowGroup } from '../../../../shared/ui';
 import type { Review } from '../../hooks/useReview';
 import { blocksCompletion, getMergeChecks } from '../../model/mergeChecks';
 import type { PullRequest } from '../../model/pullRequest';
 import { getCommentThreads, isUnresolved } from '../../model/thread';
 import { MergeCheckRow } from './MergeCheckRow';
-
-const SKELETON_HEIGHT_DP = 240;
 
 interface MergePanelProps {
   review: Review;
@@ -29,9 +26,9 @@ export function MergePanel({ review, pullRequest, onShowUnresolved }: MergePanel
   }
   if (!policies && !policiesQuery.error) {
     return (
-      <Skeleton>
-        <SkeletonBlock height={SKELETON_HEIGHT_DP} borderRadius={radii.md} />
-      </Skeleton>
+      <RowGroup>
+        <ListSkeleton rowCount={4} />
+      </RowGroup>
     );
   }
 
