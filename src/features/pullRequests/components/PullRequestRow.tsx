@@ -89,7 +89,22 @@ export function PullRequestRow({ pullRequest, showsProject, badge }: PullRequest
 }
 
 const styles = StyleSheet.create({
-  location: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  people: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginVertical: -2 },
+  // The minimum heights keep a row's height the same with or without badges and reviewers.
+  location: {
+    minHeight: AVATAR_SIZE_DP,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: -2,
+  },
+  people: {
+    minHeight: AVATAR_SIZE_DP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: -2,
+  },
   byline: { flex: 1 },
 });
