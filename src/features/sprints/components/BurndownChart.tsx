@@ -70,11 +70,12 @@ function Plot({ days, width }: { days: BurndownDay[]; width: number }) {
           </Text>
         </G>
       ))}
-      {dayTicks.map(({ day, ...position }) => (
+      {dayTicks.map(({ day, x }) => (
         <Text
           key={day}
           {...LABEL_FONT}
-          {...position}
+          x={x}
+          textAnchor="middle"
           y={bounds.bottom + 18}
           fill={colors.mutedText}
         >

@@ -1,7 +1,7 @@
 import sprintIcon from '@iconify-icons/material-symbols/sprint-rounded';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, ListSectionHeader, ListSkeleton, QueryList, Toolbar } from '../../../shared/ui';
+import { ListSectionHeader, ListSkeleton, QueryList } from '../../../shared/ui';
 import { groupBy } from '../../../shared/utils/groupBy';
 import { useListTeamIterationsQuery } from '../api/sprintsApi';
 import type { TeamSelection } from '../hooks/useTeamSelection';
@@ -9,7 +9,6 @@ import type { Iteration, TimeFrame } from '../model/sprint';
 import type { TeamSettings } from '../model/team';
 import { CurrentSprintCard } from './CurrentSprintCard';
 import { SprintRow } from './SprintRow';
-import { TeamChip } from './TeamChip';
 import { TeamView } from './TeamView';
 
 /** A time frame is the heading above its iterations. */
@@ -36,25 +35,18 @@ export function SprintList({ selection }: { selection: TeamSelection }) {
   }
 
   return (
-    <>
-      <Toolbar>
-        <ChipRow>
-          <TeamChip selection={selection} />
-        </ChipRow>
-      </Toolbar>
-      <TeamView selection={selection} skeleton={<ListSkeleton />}>
-        {team => (
-          <QueryList
-            query={iterationsQuery}
-            items={rows}
-            getKey={row => (typeof row === 'string' ? row : row.id)}
-            getItemType={row => (typeof row === 'string' ? 'heading' : row.timeFrame)}
-            empty={{ icon: sprintIcon, message: t('noSprints'), description: t('noSprintsAdvice') }}
-            onRefresh={() => Promise.all([selection.refetchTeam(), iterationsQuery.refetch()])}
-            renderItem={({ item }) => renderRow(item, team)}
-          />
-        )}
-      </TeamView>
-    </>
+    <TeamView selection={selection} skeleton={<ListSkeleton />}>
+      {team => (
+        <QueryList
+          query={iterationsQuery}
+          items={rows}
+          getKey={row => (typeof row === 'string' ? row : row.id)}
+          getItemType={row => (typeof row === 'string' ? 'heading' : row.timeFrame)}
+          empty={{ icon: sprintIcon, message: t('noSprints'), description: t('noSprintsAdvice') }}
+          onRefresh={() => Promise.all([selection.refetchTeam(), iterationsQuery.refetch()])}
+          renderItem={({ item }) => renderRow(item, team)}
+        />
+      )}
+    </TeamView>
   );
 }

@@ -2,9 +2,9 @@ import type { BurndownDay } from './burndown';
 
 export const CHART_HEIGHT_DP = 180;
 
-const MARGINS_DP = { top: 10, right: 10, bottom: 22, left: 10 };
+const MARGINS_DP = { top: 10, right: 20, bottom: 22, left: 10 };
 const DIGIT_WIDTH_DP = 7;
-const MIN_DAY_LABEL_SPACING_DP = 72;
+const MIN_DAY_LABEL_SPACING_DP = 58;
 
 export interface Point {
   x: number;
@@ -15,24 +15,9 @@ export interface Point {
 function getAxisTicks(maxValue: number): number[] {
   const minStep = Math.max(1, maxValue / 5);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const step = magnitude * ([1, 2, 5].find(factor => factor * magnitude >= minStep) ?? 10);
+  const step = magnitude * ([1, 2, 3, 5].find(factor => factor * magnitude >= minStep) ?? 10);
   const stepCount = Math.max(1, Math.ceil(maxValue / step));
   return Array.from({ length: stepCount + 1 }, (_, index) => index * step);
-}
-
-/** Returns evenly spaced indexes from 0 to `lastIndex`, as many as `plotWidth` has room for. */
-function getLabeledIndexes(lastIndex: number, plotWidth: number): number[] {
-  const intervalCount = Math.max(1, Math.floor(plotWidth / MIN_DAY_LABEL_SPACING_DP));
-  return Array.from({ length: intervalCount + 1 }, (_, labelIndex) =>
-    Math.round((labelIndex * lastIndex) / intervalCount),
-  );
-}
-
-function getTextAnchor(index: number, lastIndex: number): 'start' | 'middle' | 'end' {
-  if (index === 0) {
-    return 'start';
-  }
-  return index === lastIndex ? 'end' : 'middle';
 }
 
 /** Positions the parts of a burndown chart. Each day's point marks the end of that day. */
@@ -43,12 +28,11 @@ export function getChartGeometry(days: BurndownDay[], width: number) {
   const bottom = CHART_HEIGHT_DP - MARGINS_DP.bottom;
   const left = MARGINS_DP.left + String(maxTick).length * DIGIT_WIDTH_DP;
   const right = width - MARGINS_DP.right;
-  const lastIndex = days.length - 1;
-  const labeledIndexes = getLabeledIndexes(lastIndex, right - left);
+  const dayWidth = (right - left) / Math.max(1, days.length - 1);
+  const daysPerLabel = Math.ceil(MIN_DAY_LABEL_SPACING_DP / dayWidth);
 
   // Whole numbers leave no seam between adjacent bands.
-  const getX = (index: number) =>
-    Math.round(left + ((right - left) * index) / Math.max(1, lastIndex));
+  const getX = (index: number) => Math.round(left + index * dayWidth);
   const getY = (value: number) => bottom - ((bottom - top) * value) / maxTick;
 
   const remainingLine = days.flatMap(({ remaining }, index): Point[] =>
@@ -59,12 +43,8 @@ export function getChartGeometry(days: BurndownDay[], width: number) {
     bounds: { left, right, bottom },
     valueTicks: ticks.map(value => ({ value, y: getY(value) })),
     dayTicks: days
-      .map(({ day }, index) => ({
-        day,
-        x: getX(index),
-        textAnchor: getTextAnchor(index, lastIndex),
-      }))
-      .filter((_, index) => labeledIndexes.includes(index)),
+      .map(({ day }, index) => ({ day, x: getX(index) }))
+      .filter((_, index) => index % daysPerLabel === 0),
     nonWorkingBands: days.flatMap(({ isWorkingDay }, index) => {
       const x = getX(index - 1);
       const band = { x, y: top, width: getX(index) - x, height: bottom - top };

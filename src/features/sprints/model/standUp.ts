@@ -86,19 +86,24 @@ function classifyItems(input: StandUpInput): StandUpItem[] {
   const calendar = getTeamCalendar(sprint.team, capacity);
   const lastWorkingDay = subtractWorkingDays(today, 1, calendar);
   const staleBeforeDay = subtractWorkingDays(today, STALE_AFTER_WORKING_DAYS, calendar);
+  // A story rarely changes while its tasks progress, so a change also counts for the parent.
+  const recentlyChangedIds = new Set(
+    workItems
+      .filter(({ changedDate }) => getLocalDay(changedDate) >= staleBeforeDay)
+      .flatMap(({ id, parentId }) => [id, parentId]),
+  );
 
   return workItems.map(workItem => {
     const category = getStateCategory(workItem, sprint.team);
     const isInProgress = category === 'InProgress' || category === 'Resolved';
-    const changedDay = getLocalDay(workItem.changedDate);
     const previousProgress = history?.previousProgress[workItem.id];
     return {
       workItem,
       isInProgress,
-      isChanged: changedDay >= lastWorkingDay,
+      isChanged: getLocalDay(workItem.changedDate) >= lastWorkingDay,
       isAdded: history !== undefined && previousProgress === undefined,
       isBlocked: category !== 'Completed' && isMarkedBlocked(workItem, history?.blockedIds),
-      isStale: isInProgress && changedDay < staleBeforeDay,
+      isStale: isInProgress && !recentlyChangedIds.has(workItem.id),
       previousProgress,
     };
   });

@@ -1,0 +1,57 @@
+import { getCard, getCenter, liftCard } from './support/boards';
+import { expect, openProjectTab, test } from './support/fixtures';
+
+const CARD_TITLE = 'Email a gift card on a chosen date';
+
+function getColumn(page, name) {
+  return page.getByTestId(`board-column-${name}`);
+}
+
+async function swipeFromCard(page, distances) {
+  const center = await getCenter(getCard(page, 'New', CARD_TITLE));
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizeScrollGesture', {
+    ...center,
+    ...distances,
+    gestureSourceType: 'touch',
+  });
+}
+
+test.use({ hasTouch: true });
+
+test.beforeEach(({ page }) => openProjectTab(page, 'Boards'));
+
+test('a card dragged from New to Active stays there after a reload', async ({ page }) => {
+  const { y } = await liftCard(page, 'New', CARD_TITLE);
+  const saveResponse = page.waitForResponse(response => response.request().method() === 'PATCH');
+
+  await page.mouse.move(345, y, { steps: 5 });
+  await page.mouse.up();
+  await saveResponse;
+  await expect(getCard(page, 'Active', CARD_TITLE)).toBeVisible();
+  await page.reload();
+
+  await expect(getCard(page, 'Active', CARD_TITLE)).toBeVisible();
+});
+
+test('a card held at the edge scrolls the board as far as the last column', async ({ page }) => {
+  const { y } = await liftCard(page, 'New', CARD_TITLE);
+
+  await page.mouse.move(385, y, { steps: 5 });
+  await expect(getColumn(page, 'Closed')).toBeInViewport({ ratio: 0.95 });
+  await page.mouse.up();
+
+  await expect(getCard(page, 'Closed', CARD_TITLE)).toBeInViewport();
+});
+
+test('a sideways swipe that starts on a card scrolls the board', async ({ page }) => {
+  await swipeFromCard(page, { xDistance: -160 });
+
+  await expect(getColumn(page, 'Active')).toBeInViewport({ ratio: 0.5 });
+});
+
+test('an upward swipe that starts on a card scrolls its column', async ({ page }) => {
+  await swipeFromCard(page, { yDistance: -220 });
+
+  await expect(getCard(page, 'New', CARD_TITLE)).not.toBeInViewport();
+});
