@@ -7,14 +7,19 @@ function getColumn(page, name) {
   return page.getByTestId(`board-column-${name}`);
 }
 
-async function swipeFromCard(page, distances) {
-  const center = await getCenter(getCard(page, 'New', CARD_TITLE));
+/** Sends the touch events without waiting in between, so that no delay reads as a long press. */
+async function swipeFromCard(page, { xDistance = 0, yDistance = 0 }) {
+  const { x, y } = await getCenter(getCard(page, 'New', CARD_TITLE));
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    ...center,
-    ...distances,
-    gestureSourceType: 'touch',
-  });
+  const events = [
+    { type: 'touchStart', touchPoints: [{ x, y }] },
+    ...[0.25, 0.5, 0.75, 1].map(progress => ({
+      type: 'touchMove',
+      touchPoints: [{ x: x + progress * xDistance, y: y + progress * yDistance }],
+    })),
+    { type: 'touchEnd', touchPoints: [] },
+  ];
+  await Promise.all(events.map(event => session.send('Input.dispatchTouchEvent', event)));
 }
 
 test.use({ hasTouch: true });
@@ -30,6 +35,7 @@ test('a card dragged from New to Active stays there after a reload', async ({ pa
   await saveResponse;
   await expect(getCard(page, 'Active', CARD_TITLE)).toBeVisible();
   await page.reload();
+  await getColumn(page, 'Active').waitFor();
 
   await expect(getCard(page, 'Active', CARD_TITLE)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { getWorkItemStore } from '../../dev/server/workItems/store';
 import { getCard, liftCard } from '../support/boards';
 import { captureContent, captureState } from '../support/capture';
 import { clickButton, clickControl, goOffline, openProjectTab, test } from '../support/fixtures';
@@ -57,6 +58,22 @@ test('board loading and error', async ({ page, server }) => {
   await clickControl(page, 'radio', 'Design Guild');
   await page.getByText('This team has no board or sprints yet.').waitFor();
   await captureState(page, 'boards/board-no-areas');
+});
+
+test('board with long text, over its limit', async ({ page, server }) => {
+  const workItems = getWorkItemStore(server.getOrganizations()[0]);
+  Object.assign(workItems.get(202).fields, {
+    'System.Title': 'Make refund requests idempotent across every acquirer '.repeat(4),
+    'System.Tags':
+      'A tag that is wider than the card that carries it around; Audit; Ledger; PCI; Refunds',
+  });
+  workItems.get(203).fields['System.Title'] =
+    '支持按订单行部分退款，并将折扣按比例分摊到各个退款行';
+  workItems.get(204).fields['System.Title'] = 'تقرير التسوية يحسب الين بأجزاء من المئة';
+
+  await openProjectTab(page, 'Boards', 'Payments Platform');
+  await scrollToColumn(page, 'Committed');
+  await captureState(page, 'boards/board-long-text');
 });
 
 test('empty board', async ({ page }) => {

@@ -61,7 +61,7 @@ export const sprints = {
     staleCount: '{{staleCount}} stale',
     added: 'Added to sprint',
     updated: 'Updated',
-    stateChange: '{{previousState}} to {{state}}',
+    stateChange: 'Was {{previousState}}',
     hoursChange: '{{previousHours}} h to {{hours}} h',
     openItems_one: '{{count}} open item',
     openItems_other: '{{count}} open items',

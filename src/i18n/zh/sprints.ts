@@ -58,7 +58,7 @@ export const sprints: Translation<'sprints'> = {
     staleCount: '{{staleCount}} 项停滞',
     added: '新加入冲刺',
     updated: '有更新',
-    stateChange: '从 {{previousState}} 到 {{state}}',
+    stateChange: '原为 {{previousState}}',
     hoursChange: '从 {{previousHours}} 到 {{hours}} 小时',
     openItems_other: '{{count}} 项未完成',
     hoursLeft: '剩余 {{remainingHours}} 小时',

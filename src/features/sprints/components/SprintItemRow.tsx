@@ -2,9 +2,10 @@ import moreIcon from '@iconify-icons/material-symbols/more-horiz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStackNavigation } from '../../../shared/navigation/routes';
 import { defineStyles, MIN_TOUCH_TARGET_DP, radii, spacing } from '../../../shared/theme';
-import { IconButton, Text, Touchable } from '../../../shared/ui';
-import { WorkItemRow, type WorkItem } from '../../workItems';
+import { IconButton, ListRow, Text, Touchable } from '../../../shared/ui';
+import { WorkItemTypeIcon, type WorkItem } from '../../workItems';
 import { tracksRemainingWork } from '../model/sprint';
 import type { TeamSettings } from '../model/team';
 
@@ -16,21 +17,34 @@ export interface SprintItemActions {
 interface SprintItemRowProps extends SprintItemActions {
   team: TeamSettings;
   workItem: WorkItem;
-  /** Further lines below the id and the state. */
-  children?: ReactNode;
+  /** The details that follow the id. */
+  children: ReactNode;
+  /** The same details in words, for screen readers. */
+  hints: string[];
 }
 
 export function SprintItemRow(props: SprintItemRowProps) {
-  const { team, workItem, children, onOpenMenu, onEditRemainingWork } = props;
+  const { team, workItem, children, hints, onOpenMenu, onEditRemainingWork } = props;
   const { t } = useTranslation('sprints');
   const styles = useStyles();
-  const { id, remainingWork = 0 } = workItem;
+  const navigation = useStackNavigation();
+  const { id, project, type, title, remainingWork = 0 } = workItem;
 
   return (
     <View style={styles.row}>
-      <WorkItemRow workItem={workItem} trailing={null} style={styles.workItem}>
-        {children}
-      </WorkItemRow>
+      <ListRow
+        aria-label={title}
+        accessibilityHint={[`${type} ${id}`, ...hints].join(', ')}
+        title={title}
+        leading={<WorkItemTypeIcon project={project} type={type} variant="tile" />}
+        style={styles.workItem}
+        onPress={() => navigation.push('WorkItemDetail', { project, workItemId: id })}
+      >
+        <View style={styles.details}>
+          <Text variant="caption" color="mutedText">{`#${id}`}</Text>
+          {children}
+        </View>
+      </ListRow>
       {tracksRemainingWork(workItem, team) && (
         <Touchable
           aria-label={t('remainingWork.edit', { id, hours: remainingWork })}
@@ -60,6 +74,13 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.surface,
   },
   workItem: { flex: 1, paddingRight: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
   hoursTarget: {
     minWidth: MIN_TOUCH_TARGET_DP,
     minHeight: MIN_TOUCH_TARGET_DP,

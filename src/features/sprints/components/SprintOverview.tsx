@@ -80,7 +80,12 @@ export function SprintOverview({ sprint, itemsQuery, workItems, ...actions }: Sp
       onRefresh={() => Promise.all([itemsQuery.refetch(), capacityQuery.refetch()])}
       renderItem={({ item: row }) =>
         'id' in row ? (
-          <SprintItemRow team={team} workItem={row} {...actions}>
+          <SprintItemRow
+            team={team}
+            workItem={row}
+            hints={[row.assignedTo?.displayName ?? t('unassigned')]}
+            {...actions}
+          >
             <AssigneeLabel assignee={row.assignedTo} />
           </SprintItemRow>
         ) : (

@@ -11,9 +11,8 @@ import { useSprintFormatters } from '../hooks/useSprintFormatters';
 import { subtractWorkingDays } from '../model/calendar';
 import { buildStandUp } from '../model/standUp';
 import { PersonHeader } from './PersonHeader';
-import { SprintItemRow } from './SprintItemRow';
 import type { SprintTabProps } from './SprintOverview';
-import { StandUpBadges } from './StandUpBadges';
+import { StandUpRow } from './StandUpRow';
 
 /** The sprint by person: what is in progress, what has changed, and what is blocked or stale. */
 export function StandUp({ sprint, itemsQuery, workItems, ...actions }: SprintTabProps) {
@@ -67,9 +66,7 @@ export function StandUp({ sprint, itemsQuery, workItems, ...actions }: SprintTab
       onRefresh={() => Promise.all([itemsQuery, ...secondaryQueries].map(query => query.refetch()))}
       renderItem={({ item: row }) =>
         'workItem' in row ? (
-          <SprintItemRow team={sprint.team} workItem={row.workItem} {...actions}>
-            <StandUpBadges item={row} />
-          </SprintItemRow>
+          <StandUpRow team={sprint.team} item={row} {...actions} />
         ) : (
           <PersonHeader report={row} />
         )
