@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import * as en from './en';
-import * as zh from './zh';
+import { en } from './en';
+import { zh } from './zh';
 
 export type Language = 'en' | 'zh';
 
@@ -14,7 +14,7 @@ export function getSystemLanguage(locale: string): Language {
 
 export function initializeI18n(): void {
   void i18next.use(initReactI18next).init({
-    resources: { en: { ...en }, zh: { ...zh } },
+    resources: { en, zh },
     lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',

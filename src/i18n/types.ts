@@ -1,6 +1,6 @@
-import type * as englishCatalogs from './en';
+import type { en } from './en';
 
-type Catalogs = typeof englishCatalogs;
+type Catalogs = typeof en;
 
 /** Chinese has a single plural form, so it needs no `_one` keys. */
 type WithoutSingulars<Catalog> = {
