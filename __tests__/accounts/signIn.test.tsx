@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_LOGIN } from '../../dev/server/testLogins';
-import { submitTokenForm } from '../support/accounts';
+import { dumpStorage, submitTokenForm } from '../support/accounts';
 import { launchApp, prepareApp, pressButton, pressControl } from '../support/app';
 
 const NO_ORGANIZATIONS = { pathPattern: '/_apis/accounts', body: { count: 0, value: [] } };
@@ -59,11 +59,12 @@ test('treats a 203 sign-in page as an invalid token', async () => {
 
 test('stores nothing when a public organization answers a bad token anonymously', async () => {
   const { device } = await openTokenForm();
+  const initialStorage = dumpStorage(device);
 
   await submitTokenForm({ organization: 'fabrikam', token: 'revoked-token' });
 
   await screen.findByText('Token invalid or expired');
-  expect([...device.secrets, ...device.storedItems]).toEqual([]);
+  expect(dumpStorage(device)).toBe(initialStorage);
 });
 
 test('names the scope of a token that cannot list projects', async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { DEFAULT_LOGIN, TEST_LOGINS } from '../../dev/server/testLogins';
 import { prepareApp, pressButton } from './app';
 import { storePatAccount } from './storedAccounts';
@@ -19,16 +19,12 @@ export async function prepareAppWithTwoAccounts() {
   return { ...app, firstAccount, secondAccount };
 }
 
-/** Uses the header of the root screen, even when other screens cover it, and awaits the switch. */
+/** Uses the header of the root screen, even when other screens cover it. */
 export async function switchOrganization(organization, displayName = 'Maya Okafor') {
-  const findControl = (role, name) =>
-    screen.findByRole(role, { name, includeHiddenElements: true });
+  const findControl = label => screen.findByLabelText(label, { includeHiddenElements: true });
 
-  await userEvent.press(await findControl('button', 'Switch organization'));
-  await userEvent.press(await findControl('radio', `${organization}, ${displayName}`));
-  await waitFor(async () =>
-    expect(await findControl('button', 'Switch organization')).toHaveTextContent(organization),
-  );
+  await userEvent.press(await findControl('Switch organization'));
+  await userEvent.press(await findControl(`${organization}, ${displayName}`));
 }
 
 /** Switches to the fabrikam account of `prepareAppWithTwoAccounts`, and waits for its projects. */

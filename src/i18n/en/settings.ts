@@ -18,7 +18,7 @@ export const settings = {
     entry: '{{method}} · {{durationMs}} ms · {{time}}',
     outcome: { network: 'No connection', timeout: 'Timed out', aborted: 'Canceled' },
     empty: 'No requests recorded',
-    emptyDescription: 'While recording is on, the latest requests appear here.',
+    emptyDescription: 'Requests appear here while recording is on.',
     clear: 'Clear log',
     confirmTitle: 'Clear the request log?',
     confirm: 'Clear',
