@@ -1,6 +1,6 @@
 import { fromParse5 } from 'hast-util-from-parse5';
 import { toMdast } from 'hast-util-to-mdast';
-import type { Text } from 'mdast';
+import type { Break, Nodes, Text } from 'mdast';
 import { gfmStrikethroughToMarkdown } from 'mdast-util-gfm-strikethrough';
 import { gfmTableToMarkdown } from 'mdast-util-gfm-table';
 import { gfmTaskListItemToMarkdown } from 'mdast-util-gfm-task-list-item';
@@ -17,7 +17,9 @@ const INTRAWORD_ESCAPE_PATTERN = /(?<=[a-z\d])\\_(?=[a-z\d])/gi;
 /** Escapes text. A bare URL gets angle brackets, or its escapes would become part of the link. */
 const serializeText: Handle = ({ value }: Text, parent, state, info) => {
   const isLinkText = parent?.type === 'link' || state.stack.includes('label');
-  const parts = isLinkText ? [value] : value.split(URL_PATTERN);
+  // A no-break space that ends a line is invisible, and hides a marker such as `-` from escaping.
+  const text = info.after === '\n' ? value.trimEnd() : value;
+  const parts = isLinkText ? [text] : text.split(URL_PATTERN);
   return parts
     .map((part, index) => {
       const before = index === 0 ? info.before : '>';
@@ -29,9 +31,20 @@ const serializeText: Handle = ({ value }: Text, parent, state, info) => {
     .join('');
 };
 
+function isBlank(node: Nodes): boolean {
+  return node.type === 'break' || (node.type === 'text' && node.value.trim() === '');
+}
+
 /** The app renders every newline as a line break, but a link or a heading must stay on one line. */
-const serializeBreak: Handle = (_node, _parent, { stack }) =>
-  stack.some(construct => /^(label|heading)/.test(construct)) ? '<br>' : '\n';
+const serializeBreak: Handle = (node: Break, parent, { stack }) => {
+  if (stack.some(construct => /^(label|heading)/.test(construct))) {
+    return '<br>';
+  }
+  // Blank lines at the start of a list item would end the list.
+  const siblings: Nodes[] = parent?.children ?? [];
+  const isLeading = siblings.find(sibling => sibling === node || !isBlank(sibling)) === node;
+  return isLeading ? '' : '\n';
+};
 
 const SERIALIZER_OPTIONS: Options = {
   bullet: '-',

@@ -49,7 +49,7 @@ function convertCode(state: State, element: Element): RootContent[] {
 }
 
 /** Uses Markdown delimiters around plain text, and tags around anything else. */
-function createEmphasisHandler(type: 'strong' | 'emphasis' | 'delete'): Handle {
+function createEmphasisHandler(type: 'strong' | 'emphasis'): Handle {
   return (state, element) => {
     const content = state.all(element);
     if (!content.every(node => node.type === 'text')) {
@@ -99,9 +99,10 @@ export function createInlineHandlers(references: References): Record<string, Han
     strong: createEmphasisHandler('strong'),
     i: createEmphasisHandler('emphasis'),
     em: createEmphasisHandler('emphasis'),
-    s: createEmphasisHandler('delete'),
-    strike: createEmphasisHandler('delete'),
-    del: createEmphasisHandler('delete'),
+    // `~~` beside `**` would stop the asterisks from being delimiters.
+    s: keepTags,
+    strike: keepTags,
+    del: keepTags,
     mark: keepTags,
     sub: keepTags,
     sup: keepTags,
