@@ -52,6 +52,12 @@ test('finds text at the end of a 1 MB line', async ({ page, server }) => {
 test.describe('large dataset', () => {
   test.use({ dataset: 'large' });
 
+  // The fake generates each area's data on first use, which would count against the first action.
+  test.beforeEach(({ server }) => {
+    server.addOverride({ pathPattern: '_apis/(wit|git)/', status: 403 });
+    listRuns(server.getProject('Storefront'));
+  });
+
   test('opens a 100,000-line log at its error with few rows mounted', async ({ page }) => {
     await openRun(page, 'Full catalog export');
 

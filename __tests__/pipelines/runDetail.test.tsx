@@ -14,6 +14,13 @@ test("shows the list's row as the header before any response", async () => {
   expect(screen.getByRole('heading', { name: run.triggerInfo['pr.title'] })).toBeOnTheScreen();
 });
 
+test("titles a manual run with its commit's subject", async () => {
+  const { run } = await openRun('parameterized');
+
+  const [subject] = run.definition.repository.commits.get(run.sourceVersion).message.split('\n');
+  expect(await screen.findByRole('heading', { name: subject })).toBeOnTheScreen();
+});
+
 test('summarizes a failure with its errors, failed tests and commits', async () => {
   await openRun('failed');
 

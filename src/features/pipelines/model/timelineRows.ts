@@ -47,7 +47,7 @@ export function getTimelineRows(
   overrides: ExpansionOverrides,
   depth = 0,
 ): TimelineRow[] {
-  const defaultExpandedNode = findDefaultExpandedNode(nodes);
+  const defaultExpandedNode = findDefaultExpandedNode(nodes.filter(isExpandable));
   const maxDurationMs = Math.max(1, ...nodes.map(getDurationMs));
 
   return nodes.flatMap(node => {

@@ -50,5 +50,5 @@ const useStyles = defineStyles(colors => ({
     borderRadius: radii.sm,
     backgroundColor: colors.codeBackground,
   },
-  message: { flex: 1, lineHeight: 18, color: codeColors.red },
+  message: { flex: 1, minWidth: 0, lineHeight: 18, color: codeColors.red },
 }));

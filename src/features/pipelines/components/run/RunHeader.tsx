@@ -7,7 +7,7 @@ import { useFormatters } from '../../../../shared/hooks';
 import { useStackNavigation } from '../../../../shared/navigation/routes';
 import { spacing } from '../../../../shared/theme';
 import { Avatar, Chip, Text } from '../../../../shared/ui';
-import { getShortCommitId } from '../../../repos';
+import { getShortCommitId, splitCommitMessage } from '../../../repos';
 import type { RunCommit } from '../../api/runChangesApi';
 import { useCommitPressHandler } from '../../hooks/useCommitPressHandler';
 import { getRunStatus, type Run } from '../../model/run';
@@ -33,6 +33,7 @@ export function RunHeader({ run, sourceCommit }: RunHeaderProps) {
       : undefined;
   const handleCommitPress = useCommitPressHandler(run, sourceCommit ?? { commitId: sourceVersion });
   const shortCommitId = getShortCommitId(sourceVersion ?? '');
+  const commitSubject = splitCommitMessage(sourceCommit?.comment ?? '').subject;
 
   return (
     <View style={styles.header}>
@@ -47,7 +48,7 @@ export function RunHeader({ run, sourceCommit }: RunHeaderProps) {
         >{`#${run.buildNumber}`}</Text>
       </View>
       <Text role="heading" variant="title" numberOfLines={4}>
-        {run.message ?? sourceCommit?.subject ?? run.pipelineName}
+        {run.message || commitSubject || run.pipelineName}
       </Text>
       <View style={styles.requester}>
         <Avatar identity={requestedFor} size={20} />

@@ -13,22 +13,22 @@ export function splitText(text: string): SplitText {
 }
 
 /**
- * Returns the indexes of the lines that contain `substring`, which must not be empty. It searches
- * the whole text natively, which without a JIT is several times faster than testing each line.
+ * Returns the indexes of the lines that contain `substring`, which must be non-empty and have no
+ * line feed. It uses only native searches, which without a JIT are faster than a loop over lines.
  */
 export function findLineIndexes({ text, lines }: SplitText, substring: string): number[] {
   const lineIndexes: number[] = [];
   let lineIndex = -1;
-  let nextLineOffset = 0;
   let matchOffset = text.indexOf(substring);
 
   while (matchOffset !== -1) {
-    while (nextLineOffset <= matchOffset) {
-      lineIndex += 1;
-      nextLineOffset += (lines[lineIndex] ?? '').length + 1;
-    }
+    const lineFeedOffset = text.indexOf('\n', matchOffset);
+    const lineEnd = lineFeedOffset === -1 ? text.length : lineFeedOffset;
+    const line = text.slice(text.lastIndexOf('\n', matchOffset) + 1, lineEnd);
+    // No line since the previous match can equal this one, or it would have matched first.
+    lineIndex = lines.indexOf(line, lineIndex + 1);
     lineIndexes.push(lineIndex);
-    matchOffset = text.indexOf(substring, nextLineOffset);
+    matchOffset = text.indexOf(substring, lineEnd);
   }
   return lineIndexes;
 }
