@@ -43,7 +43,7 @@ export function EditorNotices(props: EditorNoticesProps) {
           style={styles.notice}
         />
       )}
-      {draft && draft === restoredDraft && !draft.createdId && (
+      {draft && draft === restoredDraft && !draft.createdId && !error && (
         <Notice
           icon={draftIcon}
           message={t('editor.draftRestored')}
