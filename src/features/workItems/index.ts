@@ -1,16 +1,14 @@
 export { PROCESS_QUERY_OPTIONS, processApi, useListWorkItemTypesQuery } from './api/processApi';
 export { fetchWorkItemIds, fetchWorkItems } from './api/workItemRequests';
 export { useUpdateWorkItemMutation, workItemsApi } from './api/workItemsApi';
-export { patchWorkItem } from './api/workItemWrites';
 export { StateDot, StateLabel } from './components/StateLabel';
-export { StateSheet } from './components/StateSheet';
 export { WorkItemRow } from './components/WorkItemRow';
 export { WorkItemTypeIcon } from './components/WorkItemTypeIcon';
 export { useWorkItemType } from './hooks/useWorkItemType';
 export { WorkTab } from './list/screens/WorkTab';
 export { FIELD } from './model/fieldNames';
 export { parseDecimal } from './model/parseDecimal';
-export type { StateCategory, WorkItemState, WorkItemType } from './model/process';
+export type { StateCategory, WorkItemType } from './model/process';
 export { quoteWiqlString } from './model/wiql';
 export type { FieldChanges, WorkItem } from './model/workItem';
 export { workItemScreens } from './routes';
