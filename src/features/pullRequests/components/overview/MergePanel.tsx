@@ -38,6 +38,10 @@ export function MergePanel({ review, pullRequest, onShowUnresolved }: MergePanel
   const blockedTone = blockers.some(({ status }) => status === 'failed') ? 'error' : 'warning';
   const autoCompleter = pullRequest.autoCompleteSetBy?.displayName;
 
+  function handleRetry() {
+    void policiesQuery.refetch();
+  }
+
   return (
     <RowGroup>
       {policies ? (
@@ -56,7 +60,7 @@ export function MergePanel({ review, pullRequest, onShowUnresolved }: MergePanel
         <Notice
           message={t('checks.unknown')}
           tone="neutral"
-          action={{ label: t('common:retry'), onPress: policiesQuery.refetch }}
+          action={{ label: t('common:retry'), onPress: handleRetry }}
           style={styles.verdict}
         />
       )}

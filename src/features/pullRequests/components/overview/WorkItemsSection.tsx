@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../../../../shared/api';
 import { useIsOffline } from '../../../../shared/device';
 import { ErrorNotice, RowGroup, Section } from '../../../../shared/ui';
-import { WorkItemRow } from '../../../workItems';
-import type { Review } from '../../hooks/useReview';
+import { WorkItemRow, type WorkItem } from '../../../workItems';
 
-export function WorkItemsSection({ query }: { query: Review['workItemsQuery'] }) {
+interface WorkItemsSectionProps {
+  query: QueryState & { currentData?: WorkItem[] };
+}
+
+export function WorkItemsSection({ query }: WorkItemsSectionProps) {
   const { t } = useTranslation('pullRequests');
   const isOffline = useIsOffline();
   const workItems = query.currentData ?? [];
