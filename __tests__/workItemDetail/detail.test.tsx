@@ -128,13 +128,16 @@ test('clears the assignee', async () => {
   await waitForServerField(server, TASK, 'System.AssignedTo', undefined);
 });
 
-test('links an item found by its id', async () => {
+test.each([
+  ['its id', '#138'],
+  ['a pasted link', 'https://dev.azure.com/northwind/Storefront/_workitems/edit/138'],
+])('links an item found by %s', async (_description, searchText) => {
   const { user } = await openWorkItem(TASK);
   const title = 'Share a wish list by link';
   await pressButton('Add link');
   await pressButton('Link a related item');
 
-  await user.paste(await screen.findByRole('searchbox'), '#138');
+  await user.paste(await screen.findByRole('searchbox'), searchText);
   await pressControl('radio', title);
 
   expect(await screen.findByRole('button', { name: title })).toHaveTextContent(/Related/);

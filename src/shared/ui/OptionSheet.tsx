@@ -26,6 +26,8 @@ export interface Option<Value extends OptionValue> {
   caption?: string;
   leading?: ReactNode;
   disabled?: boolean;
+  /** Set when the service matched the option to the search text, which its label need not contain. */
+  isSearchResult?: boolean;
 }
 
 interface OptionSheetProps<Value extends OptionValue> extends SheetProps {
@@ -40,6 +42,11 @@ interface OptionSheetProps<Value extends OptionValue> extends SheetProps {
   onSearch?: (searchText: string) => void;
   /** Called at once, while the sheet closes. To open another sheet next, use `MenuSheet`. */
   onSelect: (value: Value) => void;
+}
+
+function matchesOption(option: Option<OptionValue>, searchText: string): boolean {
+  const { label, caption = '', isSearchResult } = option;
+  return isSearchResult || matchesSearch(`${label} ${caption}`, searchText);
 }
 
 function OptionsPlaceholder({ isLoaded, query }: { isLoaded: boolean; query?: QueryState }) {
@@ -87,22 +94,21 @@ function OptionList<Value extends OptionValue>(props: OptionSheetProps<Value>) {
         <SearchField label={t('search')} value={searchText} onChangeText={handleSearch} />
       )}
       <SheetFlatList
-        data={options.filter(({ label, caption = '' }) =>
-          matchesSearch(`${label} ${caption}`, searchText),
-        )}
+        data={options.filter(option => matchesOption(option, searchText))}
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
         windowSize={5}
         ListEmptyComponent={<OptionsPlaceholder isLoaded={!!props.options} query={query} />}
-        renderItem={({ item: { value, label, disabled, ...rowProps } }) => (
+        renderItem={({ item: { value, label, caption, leading, disabled } }) => (
           <ListRow
-            {...rowProps}
             role="radio"
             aria-label={label}
             aria-checked={value === selectedValue}
             title={label}
             titleVariant={value === selectedValue ? 'rowTitle' : 'body'}
+            caption={caption}
+            leading={leading}
             trailing={value === selectedValue && <Icon source={checkIcon} color="primary" />}
             disabled={isBlockedOffline || disabled}
             onPress={() => handleSelect(value)}

@@ -40,6 +40,7 @@ export function IdentityPickerSheet(props: IdentityPickerSheetProps) {
   const search = usePeopleSearch(project, searchText);
   const people = deduplicatePeople(search.people.concat(selectedIdentity ?? []));
 
+  const searchResultKeys = search.searchResults.map(getPersonKey);
   const personOptions = people.map((person): Option<string | null> => ({
     value: getPersonKey(person),
     label: person.displayName,
@@ -48,6 +49,7 @@ export function IdentityPickerSheet(props: IdentityPickerSheetProps) {
         ? t('currentUser', { uniqueName: person.uniqueName })
         : person.uniqueName,
     leading: <Avatar identity={person} />,
+    isSearchResult: searchResultKeys.includes(getPersonKey(person)),
   }));
   const unassignedOption = {
     value: null,

@@ -16,6 +16,7 @@ export function usePeopleSearch(project: string, searchText: string) {
   const currentUser = useCurrentUser();
   const trimmedText = searchText.trim().replace(/\s+/g, ' ');
   const debouncedText = useDebouncedValue(trimmedText);
+  const isDebouncing = trimmedText !== debouncedText;
   const membersQuery = useListProjectMembersQuery(project, {
     refetchOnMountOrArgChange: MEMBERS_STALE_AFTER_SECONDS,
   });
@@ -32,7 +33,8 @@ export function usePeopleSearch(project: string, searchText: string) {
   const query: QueryState = {
     error: membersQuery.error,
     refetch: membersQuery.refetch,
-    isFetching: membersQuery.isFetching || searchQuery.isFetching || trimmedText !== debouncedText,
+    isFetching: membersQuery.isFetching || searchQuery.isFetching || isDebouncing,
   };
-  return { people, query };
+  const searchResults = isDebouncing ? [] : (searchQuery.currentData ?? []);
+  return { people, searchResults, query };
 }

@@ -27,7 +27,8 @@ export function LinkTargetSheet({ workItem, linkType, linkedIds, onClose }: Link
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
   const candidatesQuery = useListWorkItemsInfiniteQuery({ project, filters: {}, searchText });
-  const isSearching = candidatesQuery.isFetching || searchText !== typedText.trim();
+  const isDebouncing = searchText !== typedText.trim();
+  const hasCurrentResults = !isDebouncing && candidatesQuery.currentData !== undefined;
 
   // `data` keeps the previous results listed while the next search runs.
   const options = candidatesQuery.data?.pages[0]?.items
@@ -36,6 +37,7 @@ export function LinkTargetSheet({ workItem, linkType, linkedIds, onClose }: Link
       value: candidate.id,
       label: candidate.title,
       caption: `#${candidate.id} · ${candidate.state}`,
+      isSearchResult: hasCurrentResults,
       leading: (
         <WorkItemTypeIcon project={candidate.project} type={candidate.type} variant="tile" />
       ),
@@ -53,7 +55,7 @@ export function LinkTargetSheet({ workItem, linkType, linkedIds, onClose }: Link
     <OptionSheet
       title={t(`links.addExisting.${linkType}`)}
       options={options}
-      query={{ ...candidatesQuery, isFetching: isSearching }}
+      query={{ ...candidatesQuery, isFetching: candidatesQuery.isFetching || isDebouncing }}
       isMutation
       onSearch={setTypedText}
       onSelect={handleSelect}
