@@ -160,3 +160,19 @@ test('restores a deleted item with Undo', async () => {
 
   expect(await screen.findByText(STORY.title)).toBeOnTheScreen();
 });
+
+test('deletes a test case permanently, after a warning', async () => {
+  const app = await prepareApp();
+  const fields = { 'System.WorkItemType': 'Test Case', 'System.State': 'Design' };
+  saveRevision(getServerWorkItem(app.server, TASK), { fields }, getPerson('lena'));
+  await openWorkItem(TASK, app);
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await screen.findByText(/will be deleted permanently/);
+
+  await pressButton('Delete');
+
+  await screen.findByText('Test Case 116 deleted');
+  expect(getServerWorkItem(app.server, TASK).isDeleted).toBe(true);
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+});

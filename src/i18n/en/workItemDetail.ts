@@ -56,6 +56,8 @@ export const workItemDetail = {
   deletion: {
     title: 'Delete {{name}}?',
     message: "“{{title}}” will move to the project's recycle bin.",
+    testCaseMessage:
+      '“{{title}}” and its test results will be deleted permanently. This cannot be undone.',
     done: '{{name}} deleted',
     undo: 'Undo',
     restored: '{{name}} restored',

@@ -55,6 +55,7 @@ export const workItemDetail: Translation<'workItemDetail'> = {
   deletion: {
     title: '删除 {{name}}？',
     message: '“{{title}}”将移至项目的回收站。',
+    testCaseMessage: '“{{title}}”及其测试结果将被永久删除，且无法撤销。',
     done: '已删除 {{name}}',
     undo: '撤销',
     restored: '已恢复 {{name}}',

@@ -13,17 +13,27 @@ async function deleteWorkItem(client: HttpClient, ref: WorkItemRef): Promise<nul
   return null;
 }
 
+/** The service refuses a test case on the work item route, and keeps none in the recycle bin. */
+async function deleteTestCase(client: HttpClient, ref: WorkItemRef): Promise<null> {
+  await client.delete(apiPath`/${ref.project}/_apis/test/testcases/${ref.workItemId}`);
+  return null;
+}
+
 async function restoreWorkItem(client: HttpClient, ref: WorkItemRef): Promise<null> {
   const path = apiPath`/${ref.project}/_apis/wit/recyclebin/${ref.workItemId}`;
   await client.patch(path, { isDeleted: false });
   return null;
 }
 
-export const { useDeleteWorkItemMutation, useRestoreWorkItemMutation } =
+export const { useDeleteWorkItemMutation, useDeleteTestCaseMutation, useRestoreWorkItemMutation } =
   workItemsApi.injectEndpoints({
     endpoints: build => ({
       deleteWorkItem: build.mutation<null, WorkItemRef>({
         queryFn: createQueryFn(deleteWorkItem),
+        invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const]),
+      }),
+      deleteTestCase: build.mutation<null, WorkItemRef>({
+        queryFn: createQueryFn(deleteTestCase),
         invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const]),
       }),
       restoreWorkItem: build.mutation<null, WorkItemRef>({

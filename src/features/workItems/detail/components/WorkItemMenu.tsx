@@ -4,16 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { apiPath } from '../../../../shared/api';
 import { useDisclosure } from '../../../../shared/hooks';
 import { useStackNavigation } from '../../../../shared/navigation/routes';
-import {
-  ConfirmSheet,
-  MenuSheet,
-  showErrorToast,
-  showToast,
-  type MenuAction,
-} from '../../../../shared/ui';
+import { MenuSheet, type MenuAction } from '../../../../shared/ui';
 import { useShareActions } from '../../../../shared/ui/useShareActions';
 import type { WorkItem } from '../../model/workItem';
-import { useDeleteWorkItemMutation, useRestoreWorkItemMutation } from '../api/deletionApi';
+import { DeletionSheet } from './DeletionSheet';
 
 interface WorkItemMenuProps {
   workItem: WorkItem;
@@ -30,9 +24,7 @@ export function WorkItemMenu({ workItem, isOpen, onClose }: WorkItemMenuProps) {
   const { t } = useTranslation(['workItemDetail', 'common']);
   const navigation = useStackNavigation();
   const deleteSheet = useDisclosure();
-  const [deleteWorkItem] = useDeleteWorkItemMutation();
-  const [restoreWorkItem] = useRestoreWorkItemMutation();
-  const { id: workItemId, project, type, title } = workItem;
+  const { id: workItemId, project, type } = workItem;
   const shareActions = useShareActions(getWebPath(workItem));
   const name = `${type} ${workItemId}`;
 
@@ -52,37 +44,10 @@ export function WorkItemMenu({ workItem, isOpen, onClose }: WorkItemMenuProps) {
     },
   ];
 
-  function undoDeletion() {
-    restoreWorkItem({ project, workItemId })
-      .unwrap()
-      .then(
-        () => showToast({ message: t('deletion.restored', { name }) }),
-        error => showErrorToast(error, undoDeletion),
-      );
-  }
-
-  function handleDeleted() {
-    navigation.goBack();
-    showToast({
-      message: t('deletion.done', { name }),
-      action: { label: t('deletion.undo'), onPress: undoDeletion },
-    });
-  }
-
   return (
     <>
       {isOpen && <MenuSheet title={name} actions={actions} onClose={onClose} />}
-      {deleteSheet.isOpen && (
-        <ConfirmSheet
-          title={t('deletion.title', { name })}
-          message={t('deletion.message', { title })}
-          confirmLabel={t('common:delete')}
-          isDestructive
-          onConfirm={() => deleteWorkItem({ project, workItemId }).unwrap()}
-          onConfirmed={handleDeleted}
-          onClose={deleteSheet.close}
-        />
-      )}
+      {deleteSheet.isOpen && <DeletionSheet workItem={workItem} onClose={deleteSheet.close} />}
     </>
   );
 }
