@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseLink } from '../../src/features/links/model/parseLink';
+import { parseLink } from '../../src/shared/navigation/parseLink';
 
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 300 };
 const WORK_ITEM = {

@@ -1,4 +1,3 @@
 export { LinkProvider } from './components/LinkProvider';
 export { LinkResultRow } from './components/LinkResultRow';
 export { PendingLinkProvider } from './components/PendingLinkProvider';
-export { parseLink } from './model/parseLink';

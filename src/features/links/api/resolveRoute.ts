@@ -1,8 +1,8 @@
 import { RequestError, type HttpClient } from '../../../shared/api';
+import type { LinkedRecord } from '../../../shared/navigation/parseLink';
 import type { Routes } from '../../../shared/navigation/routes';
 import { fetchPullRequestById, getDetailParams } from '../../pullRequests';
 import { fetchWorkItems } from '../../workItems';
-import type { LinkedRecord } from '../model/parseLink';
 
 type Route = { [Name in keyof Routes]: { name: Name; params: Routes[Name] } }[keyof Routes];
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useScope } from '../../../shared/api';
 import { useAsyncAction } from '../../../shared/hooks';
 import { LinkContext } from '../../../shared/navigation/LinkContext';
+import { parseLink } from '../../../shared/navigation/parseLink';
 import { useServices } from '../../../shared/services';
 import { showErrorToast, showToast } from '../../../shared/ui';
 import { useSwitchToOrganization } from '../../accounts';
 import { resolveRoute } from '../api/resolveRoute';
-import { parseLink } from '../model/parseLink';
 import { usePendingLink } from './PendingLinkProvider';
 
 const EXTERNAL_LINK_PATTERN = /^(?:https?:\/\/|mailto:)/i;

@@ -3,8 +3,8 @@ import linkIcon from '@iconify-icons/material-symbols/link-rounded';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useScope } from '../../../shared/api';
+import type { LinkTarget } from '../../../shared/navigation/parseLink';
 import { Divider, Icon, IconTile, ListRow } from '../../../shared/ui';
-import type { LinkTarget } from '../model/parseLink';
 
 interface LinkResultRowProps {
   target: LinkTarget;

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useOpenLink } from '../../../shared/navigation/LinkContext';
+import { parseLink } from '../../../shared/navigation/parseLink';
 import { SearchField, Toolbar } from '../../../shared/ui';
-import { LinkResultRow, parseLink } from '../../links';
+import { LinkResultRow } from '../../links';
 import { ProjectList } from './ProjectList';
 
 /** Filters the projects by name, or opens the link that the field holds. */

@@ -1,3 +1,5 @@
+import { decodeUrlSegment } from '../../../shared/utils/decodeUrlSegment';
+
 export const ROOT_PATH = '/';
 
 export function getPathSegments(path: string): string[] {
@@ -39,15 +41,6 @@ export function isReadmePath(path: string): boolean {
   return /\/readme\.(?:md|markdown)$/i.test(path);
 }
 
-/** A stray `%`, as in `100%.md`, is part of the name. */
-function decodeSegment(segment: string): string {
-  try {
-    return decodeURIComponent(segment);
-  } catch {
-    return segment;
-  }
-}
-
 /** Returns the path that `href` refers to from the document at `documentPath`. */
 export function resolveRelativePath(documentPath: string, href: string): string {
   const target = href.replace(/[?#].*/, '');
@@ -55,7 +48,7 @@ export function resolveRelativePath(documentPath: string, href: string): string 
     return documentPath;
   }
   const segments = target.startsWith('/') ? [] : getPathSegments(getParentPath(documentPath));
-  for (const segment of getPathSegments(target).map(decodeSegment)) {
+  for (const segment of getPathSegments(target).map(decodeUrlSegment)) {
     if (segment === '..') {
       segments.pop();
     } else if (segment !== '.') {

@@ -1,3 +1,4 @@
+import { decodeUrlSegment } from '../../../../shared/utils/decodeUrlSegment';
 import type { WorkItemRelation } from '../../model/workItem';
 
 /** In display order. Links of other types follow them. */
@@ -32,15 +33,6 @@ const WORK_ITEM_URL_PATTERN = /\/_apis\/wit\/workItems\/(\d+)$/i;
 const RUN_URL_PATTERN = /^vstfs:\/{3}Build\/Build\/(\d+)$/i;
 const GIT_URL_PATTERN = /^vstfs:\/{3}Git\/(\w+)\/([\w-]+)(?:%2F|\/)([\w-]+)(?:%2F|\/)(.+)$/i;
 
-/** Any client can write an artifact URL, so `encodedName` can be malformed. */
-function decodeBranchName(encodedName: string): string {
-  try {
-    return decodeURIComponent(encodedName);
-  } catch {
-    return encodedName;
-  }
-}
-
 function parseArtifactUrl(url: string, itemProject: string): ArtifactLink | undefined {
   const runId = RUN_URL_PATTERN.exec(url)?.[1];
   if (runId) {
@@ -57,7 +49,7 @@ function parseArtifactUrl(url: string, itemProject: string): ArtifactLink | unde
         kind: 'branch',
         project,
         repository,
-        branch: decodeBranchName(id.replace(/^GB/, '')),
+        branch: decodeUrlSegment(id.replace(/^GB/, '')),
       };
     default:
       return undefined;

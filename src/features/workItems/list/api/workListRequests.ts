@@ -1,10 +1,15 @@
-import { toApiError, type HttpClient, type Page } from '../../../../shared/api';
+import {
+  toApiError,
+  type HttpClient,
+  type OperationContext,
+  type Page,
+} from '../../../../shared/api';
 import { fetchWorkItemIds, fetchWorkItems } from '../../api/workItemRequests';
 import { FIELD } from '../../model/fieldNames';
 import type { WorkItem } from '../../model/workItem';
 import { hasActiveFilter, type WorkFilters } from '../model/filters';
 import { buildListCondition } from '../model/listCondition';
-import { parseSearch } from '../model/search';
+import { parseSearch, type WorkSearch } from '../model/search';
 import { fetchSavedQueryIds } from './savedQueries';
 
 export interface WorkListArgument {
@@ -53,10 +58,14 @@ async function fetchProjectMatches(
   }
 }
 
-async function fetchMatches(client: HttpClient, argument: WorkListArgument): Promise<Matches> {
+async function fetchMatches(
+  client: HttpClient,
+  argument: WorkListArgument,
+  search: WorkSearch,
+): Promise<Matches> {
   const { project, searchText } = argument;
   const { savedQuery, ...filters } = argument.filters;
-  const condition = buildListCondition(filters, parseSearch(searchText));
+  const condition = buildListCondition(filters, search);
   if (!savedQuery) {
     return fetchProjectMatches(client, project, condition);
   }
@@ -76,13 +85,16 @@ async function fetchMatches(client: HttpClient, argument: WorkListArgument): Pro
 export async function fetchWorkListPage(
   client: HttpClient,
   { queryArg, pageParam }: { queryArg: WorkListArgument; pageParam: number[] | null },
+  { scope }: OperationContext,
 ): Promise<WorkListPage> {
-  const matches: Matches = pageParam ? { ids: pageParam } : await fetchMatches(client, queryArg);
-  const { workItemId } = parseSearch(queryArg.searchText);
+  const search = parseSearch(queryArg.searchText, scope.organization);
+  const matches: Matches = pageParam
+    ? { ids: pageParam }
+    : await fetchMatches(client, queryArg, search);
   // The item with the searched id precedes those that have the number in their title.
   const ids = [
-    ...matches.ids.filter(id => id === workItemId),
-    ...matches.ids.filter(id => id !== workItemId),
+    ...matches.ids.filter(id => id === search.workItemId),
+    ...matches.ids.filter(id => id !== search.workItemId),
   ];
   return {
     items: await fetchWorkItems(client, {

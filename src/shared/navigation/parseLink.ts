@@ -1,4 +1,5 @@
-import { parseOrganizationUrl } from '../../../shared/api';
+import { parseOrganizationUrl } from '../api';
+import { decodeUrlSegment } from '../utils/decodeUrlSegment';
 
 /** `project` and `repository` are absent when the link does not name them. */
 export type LinkedRecord =
@@ -21,15 +22,6 @@ function parseId(text: string | undefined): number | undefined {
 function getQueryValue(query: string, lowerCaseName: string): string | undefined {
   const pairs = query.split('&').map(pair => pair.split('='));
   return pairs.find(([name]) => name?.toLowerCase() === lowerCaseName)?.[1];
-}
-
-/** A browser's address bar can show a name already decoded, with a literal percent sign. */
-function decodeSegment(segment: string): string {
-  try {
-    return decodeURIComponent(segment);
-  } catch {
-    return segment;
-  }
 }
 
 /** Parses the segments after `_git`. A repository named like its project omits the project. */
@@ -56,7 +48,7 @@ function parseRepositoryPath(
 /** Parses `[/project[/team]]/_hub/...[?query][#fragment]`. */
 function parseWebPath(webPath: string): LinkedRecord | null {
   const [, path = '', query = ''] = /^([^?#]*)\??([^#]*)/.exec(webPath) ?? [];
-  const segments = path.split('/').filter(Boolean).map(decodeSegment);
+  const segments = path.split('/').filter(Boolean).map(decodeUrlSegment);
   const hubIndex = segments.findIndex(segment => segment.startsWith('_'));
   const hub = segments[hubIndex]?.toLowerCase();
   const project = hubIndex > 0 ? segments[0] : undefined;
