@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useApiDispatch } from '../../../shared/api';
 import { usePolling } from '../../../shared/hooks';
 import { selectListedRun, useGetRunQuery, type RunsApiState } from '../api/runsApi';
-import { getRunChangeTags, taggedApi } from '../api/tags';
+import { APPROVAL_LIST_TAG, RUN_LIST_TAG, taggedApi } from '../api/tags';
 import { useGetRunTimelineQuery } from '../api/timelineApi';
 import { isRunActive } from '../model/run';
 import type { TimelineReference } from '../model/timeline';
@@ -13,7 +13,7 @@ import { POLL_INTERVAL_MS, useRunPolling } from './useRunPolling';
 export function useRun(reference: TimelineReference) {
   const { project, runId } = reference;
   const dispatch = useApiDispatch();
-  const runQuery = useGetRunQuery({ project, runId });
+  const runQuery = useGetRunQuery({ project, runId }, { refetchOnMountOrArgChange: true });
   const timelineQuery = useGetRunTimelineQuery(reference);
   const listedRun = useSelector((state: RunsApiState) => selectListedRun(state, runId));
   const run = runQuery.currentData ?? listedRun;
@@ -25,9 +25,9 @@ export function useRun(reference: TimelineReference) {
 
   useEffect(() => {
     if (differsFromList) {
-      dispatch(taggedApi.util.invalidateTags(getRunChangeTags({ runId })));
+      dispatch(taggedApi.util.invalidateTags([RUN_LIST_TAG, APPROVAL_LIST_TAG]));
     }
-  }, [differsFromList, dispatch, runId]);
+  }, [differsFromList, dispatch]);
 
   return { run, isActive, runQuery, timelineQuery };
 }
