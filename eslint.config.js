@@ -6,11 +6,11 @@ const typescriptEslint = require('typescript-eslint');
 /** The features that each feature may import, through their index.ts. */
 const FEATURE_DEPENDENCIES = {
   accounts: [],
-  boards: ['people', 'sprints', 'workItems'],
+  boards: ['sprints', 'workItems'],
   inbox: ['people', 'pipelines', 'pullRequests', 'settings', 'workItems'],
   links: ['accounts', 'pullRequests', 'workItems'],
   people: [],
-  pipelines: ['people', 'repos', 'workItems'],
+  pipelines: ['repos', 'workItems'],
   projects: ['accounts', 'inbox', 'links'],
   pullRequests: ['people', 'repos', 'workItems'],
   repos: [],

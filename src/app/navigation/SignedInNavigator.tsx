@@ -1,7 +1,6 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
 import { accountScreens } from '../../features/accounts';
-import { boardScreens } from '../../features/boards';
 import { inboxScreens } from '../../features/inbox';
 import { LinkProvider } from '../../features/links';
 import { pipelineScreens } from '../../features/pipelines';
@@ -9,6 +8,7 @@ import { projectScreens } from '../../features/projects';
 import { pullRequestScreens } from '../../features/pullRequests';
 import { repoScreens } from '../../features/repos';
 import { settingsScreens } from '../../features/settings';
+import { sprintScreens } from '../../features/sprints';
 import { workItemScreens } from '../../features/workItems';
 import type { RouteParams, ScreenDefinitions } from '../../shared/navigation/routes';
 import { ProjectHomeScreen } from './ProjectHomeScreen';
@@ -20,7 +20,7 @@ const signedInScreens: ScreenDefinitions = {
   ProjectHome: { component: ProjectHomeScreen },
   ...inboxScreens,
   ...workItemScreens,
-  ...boardScreens,
+  ...sprintScreens,
   ...pipelineScreens,
   ...repoScreens,
   ...pullRequestScreens,

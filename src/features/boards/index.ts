@@ -1,2 +1,1 @@
-export { boardScreens } from './routes';
 export { BoardsTab } from './screens/BoardsTab';

@@ -1,7 +1,6 @@
 export { fetchWaitingApprovals } from './api/approvalsApi';
 export { fetchRunPage } from './api/runsApi';
 export { APPROVAL_LIST_TAG, RUN_LIST_TAG } from './api/tags';
-export { ApprovalRow } from './components/approvals/ApprovalRow';
 export { ApprovalSheet } from './components/approvals/ApprovalSheet';
 export { StatusTile } from './components/Status';
 export type { Approval } from './model/approval';

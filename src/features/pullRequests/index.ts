@@ -1,6 +1,5 @@
 export { fetchActivePullRequests, fetchPullRequestById } from './api/listRequests';
 export { PULL_REQUEST_LIST_TAG } from './api/tags';
-export { PullRequestRow } from './components/PullRequestRow';
 export { getDetailParams } from './model/detailParams';
 export { VOTES, type PullRequest } from './model/pullRequest';
 export { pullRequestScreens } from './routes';

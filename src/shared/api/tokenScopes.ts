@@ -6,7 +6,6 @@ const SCOPE_BY_ROUTE: [RegExp, string][] = [
   [/_apis\/release\//, 'Release (Read, write, execute & manage)'],
   [/_apis\/test\//, 'Test Management (Read & write)'],
   [/_apis\/graph\//, 'Graph (Read)'],
-  [/_apis\/identities/, 'Identity (Read)'],
   [/_apis\/(projects|teams)/, 'Project and Team (Read)'],
   [/_apis\/(profile|accounts)/, 'User Profile (Read)'],
 ];

@@ -1,4 +1,5 @@
-import { defineStyles, MIN_TOUCH_TARGET_DP, radii, type ColorName } from '../theme';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_TARGET_DP, radii, type ColorName } from '../theme';
 import { Icon, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -7,37 +8,24 @@ interface IconButtonProps {
   /** The name that a screen reader announces. */
   label: string;
   color?: ColorName;
-  /** Makes the button a toggle. */
-  isSelected?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({
-  icon,
-  label,
-  color = 'text',
-  isSelected,
-  disabled,
-  onPress,
-}: IconButtonProps) {
-  const styles = useStyles();
-
+export function IconButton({ icon, label, color = 'text', disabled, onPress }: IconButtonProps) {
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'switch'}
       aria-label={label}
-      aria-checked={isSelected}
       disabled={disabled}
-      style={[styles.button, isSelected && styles.selected]}
+      style={styles.button}
       onPress={() => onPress()}
     >
-      <Icon source={icon} size={22} color={isSelected ? 'primary' : color} />
+      <Icon source={icon} size={22} color={color} />
     </Touchable>
   );
 }
 
-const useStyles = defineStyles(colors => ({
+const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_TARGET_DP,
     height: MIN_TOUCH_TARGET_DP,
@@ -45,5 +33,4 @@ const useStyles = defineStyles(colors => ({
     justifyContent: 'center',
     borderRadius: radii.md,
   },
-  selected: { backgroundColor: colors.primaryContainer },
-}));
+});

@@ -11,7 +11,6 @@ interface SelectFieldProps {
   label: string;
   value: string | undefined;
   placeholder?: string;
-  hint?: string;
   error?: string;
   leading?: ReactNode;
   disabled?: boolean;
@@ -20,10 +19,10 @@ interface SelectFieldProps {
 
 /** A form field whose value is chosen in a sheet. */
 export function SelectField(props: SelectFieldProps) {
-  const { label, value, placeholder, hint, error, leading, disabled, onPress } = props;
+  const { label, value, placeholder, error, leading, disabled, onPress } = props;
 
   return (
-    <FormField label={label} hint={hint} error={error}>
+    <FormField label={label} error={error}>
       <Touchable
         aria-label={label}
         aria-valuetext={value || placeholder}

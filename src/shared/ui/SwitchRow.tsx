@@ -9,12 +9,11 @@ interface SwitchRowProps {
   label: string;
   caption?: string;
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the control, because the switch alone is smaller than a touch target. */
-export function SwitchRow({ label, caption, value, disabled, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL_DP : 0, { duration: 150 }) }],
@@ -29,7 +28,6 @@ export function SwitchRow({ label, caption, value, disabled, onChange }: SwitchR
       title={label}
       titleVariant="body"
       caption={caption}
-      disabled={disabled}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>
           <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbPosition]} />

@@ -8,13 +8,8 @@ import { ErrorNotice, MutationButton } from '../../../shared/ui';
 import { useCommentDraft, type CommentDraftOptions } from '../hooks/useCommentDraft';
 import { CommentInput } from './CommentInput';
 
-interface CommentComposerProps extends CommentDraftOptions {
-  placeholder?: string;
-  autoFocus?: boolean;
-}
-
-/** A comment field with a Send button, and its own padding: a `Screen` footer or a sheet's end. */
-export function CommentComposer({ placeholder, autoFocus, ...options }: CommentComposerProps) {
+/** A comment field with a Send button, for a `Screen` footer. */
+export function CommentComposer(options: CommentDraftOptions) {
   const { t } = useTranslation('comments');
   const { draft, canSubmit, setDraft, submitDraft } = useCommentDraft(options);
   const [error, setError] = useState<unknown>();
@@ -37,8 +32,6 @@ export function CommentComposer({ placeholder, autoFocus, ...options }: CommentC
       <CommentInput
         project={options.project}
         draft={draft}
-        placeholder={placeholder}
-        autoFocus={autoFocus}
         readOnly={isPending}
         trailing={
           <MutationButton

@@ -5,14 +5,13 @@ import { useCommentDraft, type CommentDraftOptions } from '../hooks/useCommentDr
 import { CommentInput } from './CommentInput';
 
 interface CommentSheetProps extends SheetProps, CommentDraftOptions {
-  placeholder?: string;
   /** Context above the field, such as the line that the comment is about. */
   children?: ReactNode;
 }
 
 /** Writes or edits one comment, and closes once it is sent. Closing it earlier keeps the draft. */
 export function CommentSheet(props: CommentSheetProps) {
-  const { title, placeholder, children, onClose, ...options } = props;
+  const { title, children, onClose, ...options } = props;
   const { t } = useTranslation(['comments', 'common']);
   const { draft, hasChanges, canSubmit, setDraft, discardDraft, submitDraft } =
     useCommentDraft(options);
@@ -36,7 +35,6 @@ export function CommentSheet(props: CommentSheetProps) {
       <CommentInput
         project={options.project}
         draft={draft}
-        placeholder={placeholder}
         autoFocus
         isExpanded
         readOnly={isPending}

@@ -10,7 +10,7 @@ interface DurationProps {
   finishTime?: string;
 }
 
-function RunningDuration({ startTime }: DurationProps) {
+function RunningDuration({ startTime }: { startTime: string }) {
   const { formatDuration } = useFormatters();
   const isFocused = useIsFocused();
   const [now, setNow] = useState(Date.now);

@@ -1,6 +1,5 @@
 import autoCompleteIcon from '@iconify-icons/material-symbols/bolt-outline-rounded';
 import conflictIcon from '@iconify-icons/material-symbols/warning-outline-rounded';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../shared/hooks';
@@ -14,14 +13,6 @@ import { ReviewerAvatar } from './ReviewerAvatar';
 
 const MAX_AVATARS = 3;
 const AVATAR_SIZE_DP = 24;
-
-interface PullRequestRowProps {
-  pullRequest: PullRequest;
-  /** Set in a list that spans projects. */
-  showsProject?: boolean;
-  /** Replaces the badges for a draft, conflicts and auto-complete. */
-  badge?: ReactNode;
-}
 
 function StateBadges({ pullRequest }: { pullRequest: PullRequest }) {
   const { t } = useTranslation('pullRequests');
@@ -43,15 +34,15 @@ function StateBadges({ pullRequest }: { pullRequest: PullRequest }) {
   );
 }
 
-export function PullRequestRow({ pullRequest, showsProject, badge }: PullRequestRowProps) {
+export function PullRequestRow({ pullRequest }: { pullRequest: PullRequest }) {
   const { t } = useTranslation('pullRequests');
   const { formatRelativeTime } = useFormatters();
   const navigation = useStackNavigation();
-  const { id, title, projectName, repositoryName, createdBy } = pullRequest;
+  const { id, title, repositoryName, createdBy } = pullRequest;
   const state = getDisplayState(pullRequest);
   const reviewers = sortReviewers(pullRequest.reviewers).slice(0, MAX_AVATARS);
   const hiddenReviewerCount = pullRequest.reviewers.length - reviewers.length;
-  const location = `!${id} · ${showsProject ? projectName : repositoryName}`;
+  const location = `!${id} · ${repositoryName}`;
   const byline = `${createdBy.displayName} · ${formatRelativeTime(getStatusTime(pullRequest))}`;
   const votes = reviewers.map(
     ({ identity, vote }) => `${identity.displayName}: ${t(`vote.results.${getVoteName(vote)}`)}`,
@@ -69,7 +60,7 @@ export function PullRequestRow({ pullRequest, showsProject, badge }: PullRequest
         <Text variant="caption" color="mutedText" numberOfLines={1}>
           {location}
         </Text>
-        {badge ?? <StateBadges pullRequest={pullRequest} />}
+        <StateBadges pullRequest={pullRequest} />
       </View>
       <View style={styles.people}>
         <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.byline}>

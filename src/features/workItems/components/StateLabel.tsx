@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { defineStyles, radii, spacing, type TextVariant } from '../../../shared/theme';
+import { defineStyles, radii, spacing } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
 import { useWorkItemType } from '../hooks/useWorkItemType';
 
@@ -14,17 +14,16 @@ interface StateLabelProps {
   project: string;
   type: string;
   state: string;
-  variant?: TextVariant;
 }
 
-export function StateLabel({ project, type, state, variant = 'caption' }: StateLabelProps) {
+export function StateLabel({ project, type, state }: StateLabelProps) {
   const styles = useStyles();
   const color = useWorkItemType(project, type)?.states.find(({ name }) => name === state)?.color;
 
   return (
     <View style={styles.label}>
       <StateDot color={color} />
-      <Text variant={variant} numberOfLines={1} style={styles.name}>
+      <Text variant="caption" numberOfLines={1} style={styles.name}>
         {state}
       </Text>
     </View>

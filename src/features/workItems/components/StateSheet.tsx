@@ -9,15 +9,11 @@ interface StateSheetProps {
   type: string;
   /** The saved state, which determines the allowed transitions. */
   state: string;
-  /** Defaults to `state`. */
-  selectedState?: string;
-  /** Disables the options offline. */
-  isMutation?: boolean;
   onSelect: (state: string) => void;
   onClose: () => void;
 }
 
-export function StateSheet({ project, type, state, selectedState, ...props }: StateSheetProps) {
+export function StateSheet({ project, type, state, ...props }: StateSheetProps) {
   const { t } = useTranslation('workItems');
   const typesQuery = useListWorkItemTypesQuery(project, PROCESS_QUERY_OPTIONS);
   const options = typesQuery.currentData
@@ -31,7 +27,8 @@ export function StateSheet({ project, type, state, selectedState, ...props }: St
       title={t('fields.state')}
       options={options}
       query={typesQuery}
-      selectedValue={selectedState ?? state}
+      selectedValue={state}
+      isMutation
     />
   );
 }

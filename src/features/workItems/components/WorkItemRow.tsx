@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../shared/hooks';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
@@ -13,15 +13,9 @@ interface WorkItemRowProps {
   workItem: WorkItem;
   /** Replaces the assignee's avatar. */
   trailing?: ReactNode;
-  /** Further lines below the id and the state. */
-  children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
-  onLongPress?: () => void;
-  /** Defaults to opening the item. */
-  onPress?: () => void;
 }
 
-export function WorkItemRow({ workItem, children, ...rowProps }: WorkItemRowProps) {
+export function WorkItemRow({ workItem, trailing }: WorkItemRowProps) {
   const { t } = useTranslation('workItems');
   const { formatRelativeTime } = useFormatters();
   const navigation = useStackNavigation();
@@ -34,9 +28,8 @@ export function WorkItemRow({ workItem, children, ...rowProps }: WorkItemRowProp
       accessibilityHint={t('rowHint', { type, id, state, assignee })}
       title={title}
       leading={<WorkItemTypeIcon project={project} type={type} variant="tile" />}
-      trailing={assignedTo && <Avatar identity={assignedTo} size={26} />}
+      trailing={trailing ?? (assignedTo && <Avatar identity={assignedTo} size={26} />)}
       onPress={() => navigation.push('WorkItemDetail', { project, workItemId: id })}
-      {...rowProps}
     >
       <View style={styles.details}>
         <Text variant="caption" color="mutedText">{`#${id}`}</Text>
@@ -45,7 +38,6 @@ export function WorkItemRow({ workItem, children, ...rowProps }: WorkItemRowProp
           {formatRelativeTime(changedDate)}
         </Text>
       </View>
-      {children}
     </ListRow>
   );
 }

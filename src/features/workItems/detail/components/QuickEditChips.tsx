@@ -103,7 +103,6 @@ export function QuickEditChips({ workItem, onReload }: QuickEditChipsProps) {
           project={project}
           type={type}
           state={state}
-          isMutation
           onSelect={handleStateSelect}
           onClose={stateSheet.close}
         />
