@@ -15,17 +15,26 @@ export interface NoticeProps {
   tone?: Tone;
   icon?: IconSource;
   action?: { label: string; onPress: () => void };
+  /** Set for a notice that spans the screen, as a bar above or within a list. */
+  isFullWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted message inside other content. */
 export function Notice({ message, description, tone = 'primary', ...props }: NoticeProps) {
-  const { icon, action, style } = props;
+  const { icon, action, isFullWidth, style } = props;
   const { colors } = useTheme();
   const { foreground, container } = toneColors[tone];
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[container] }, style]}>
+    <View
+      style={[
+        styles.notice,
+        isFullWidth && styles.fullWidth,
+        { backgroundColor: colors[container] },
+        style,
+      ]}
+    >
       <Icon source={icon ?? (tone === 'error' ? errorIcon : infoIcon)} color={foreground} />
       <View style={styles.lines}>
         <Text variant="label" color={foreground}>
@@ -44,7 +53,7 @@ export function Notice({ message, description, tone = 'primary', ...props }: Not
   );
 }
 
-interface ErrorNoticeProps extends Pick<NoticeProps, 'action' | 'style'> {
+interface ErrorNoticeProps extends Pick<NoticeProps, 'action' | 'isFullWidth' | 'style'> {
   error: unknown;
   /** Adds a Retry action. */
   onRetry?: () => void;
@@ -67,6 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
   },
+  fullWidth: { borderRadius: 0, paddingHorizontal: spacing.lg },
   lines: { flex: 1, gap: 2, paddingVertical: spacing.md },
   action: {
     minWidth: MIN_TOUCH_TARGET_DP,

@@ -9,6 +9,7 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FLOATING_BUTTON_CLEARANCE_DP } from './FloatingButton';
 import { ErrorNotice } from './Notice';
 import { QueryView } from './QueryView';
+import { NO_SCROLL_ANCHORING } from './scrollAnchoring';
 import { ListSkeleton } from './Skeleton';
 import { useNextPage } from './useNextPage';
 import { useRefreshControl } from './useRefreshControl';
@@ -30,9 +31,6 @@ interface QueryListProps<Item> extends Pick<
   /** Defaults to refetching `query`. */
   onRefresh?: () => unknown;
 }
-
-// Anchoring would keep the old first row at the top and hide a newly created item above it.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** Owns the skeleton, empty, error, "as of", pull-to-refresh and paging states of a list. */
 export function QueryList<Item>({

@@ -21,7 +21,7 @@ export function QueryStatus({ query }: { query: QueryState }) {
   return (
     <>
       {hasRefreshFailed && !isExplainedByBanner && (
-        <ErrorNotice error={query.error} style={styles.notice} onRetry={query.refetch} />
+        <ErrorNotice error={query.error} isFullWidth onRetry={query.refetch} />
       )}
       {(isOffline || hasRefreshFailed) && fetchedAt !== undefined && (
         <Text variant="caption" color="mutedText" style={styles.timestamp}>
@@ -33,7 +33,6 @@ export function QueryStatus({ query }: { query: QueryState }) {
 }
 
 const useStyles = defineStyles(colors => ({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
   timestamp: {
     paddingVertical: spacing.xs,
     textAlign: 'center',

@@ -3,16 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { defineStyles, radii, spacing } from '../../../shared/theme';
-import { Icon, Text, useRefreshControl } from '../../../shared/ui';
+import { Icon, NO_SCROLL_ANCHORING, Text, useRefreshControl } from '../../../shared/ui';
 import type { WorkItem } from '../../workItems';
 import { useBoardLabels } from '../hooks/useBoardLabels';
 import type { Lane } from '../model/board';
 import { CARD_INSET_DP } from '../model/boardLayout';
 import type { ColumnContent } from '../model/columnContent';
 import { DraggableCard } from './DraggableCard';
-
-// Anchoring would hide a card that is dropped above the first visible one.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface CardListProps {
   content: ColumnContent;

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { toApiError, type QueryState } from '../../../shared/api';
 import { useIsOffline } from '../../../shared/device';
 import { Notice } from '../../../shared/ui';
@@ -9,11 +8,11 @@ interface QueryErrorNoticeProps {
   query: QueryState;
   /** Names what is missing from the screen. */
   message: string;
-  style?: StyleProp<ViewStyle>;
+  isFullWidth?: boolean;
 }
 
 /** Reports that a secondary query failed. Offline, the screen's banner already explains it. */
-export function QueryErrorNotice({ query, message, style }: QueryErrorNoticeProps) {
+export function QueryErrorNotice({ query, ...noticeProps }: QueryErrorNoticeProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   if (!query.error || isOffline) {
@@ -23,15 +22,14 @@ export function QueryErrorNotice({ query, message, style }: QueryErrorNoticeProp
 
   // A token without an optional scope is a lasting choice, which Retry cannot change.
   if (toApiError(query.error).missingScope) {
-    return <Notice tone="neutral" message={message} description={errorText.reason} style={style} />;
+    return <Notice tone="neutral" {...noticeProps} description={errorText.reason} />;
   }
   return (
     <Notice
       tone="error"
-      message={message}
+      {...noticeProps}
       description={errorText.message}
       action={{ label: t('retry'), onPress: query.refetch }}
-      style={style}
     />
   );
 }

@@ -1,9 +1,7 @@
 import pipelineIcon from '@iconify-icons/material-symbols/rocket-launch-outline-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { ProjectTabProps } from '../../../shared/navigation/routes';
-import { spacing } from '../../../shared/theme';
 import { ListSectionHeader, QueryList, SearchField, Toolbar } from '../../../shared/ui';
 import { useListReleaseApprovalsQuery, useListRunApprovalsQuery } from '../api/approvalsApi';
 import { useListPipelinesQuery, useListRunHistoriesQuery } from '../api/pipelinesApi';
@@ -74,12 +72,12 @@ export function PipelinesTab({ project }: ProjectTabProps) {
             <QueryErrorNotice
               query={runApprovalsQuery}
               message={t('approval.runError')}
-              style={styles.notice}
+              isFullWidth
             />
             <QueryErrorNotice
               query={releaseApprovalsQuery}
               message={t('approval.releaseError')}
-              style={styles.notice}
+              isFullWidth
             />
           </>
         }
@@ -92,7 +90,3 @@ export function PipelinesTab({ project }: ProjectTabProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
-});

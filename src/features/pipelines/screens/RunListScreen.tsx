@@ -1,13 +1,13 @@
 import runIcon from '@iconify-icons/material-symbols/play-arrow-outline-rounded';
 import pipelineIcon from '@iconify-icons/material-symbols/rocket-launch-outline-rounded';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../../shared/api';
 import { usePreference } from '../../../shared/device';
 import { useDisclosure, usePolling } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { QueryList, Screen } from '../../../shared/ui';
+import { ActionBar, MutationButton, QueryList, Screen } from '../../../shared/ui';
 import { useListRunsInfiniteQuery, type RunFilters } from '../api/runsApi';
-import { ActionBar } from '../components/ActionBar';
 import { QueueRunSheet } from '../components/lists/QueueRunSheet';
 import { RunFilterBar } from '../components/lists/RunFilterBar';
 import { RunRow } from '../components/lists/RunRow';
@@ -39,16 +39,21 @@ export function RunListScreen({ route }: ScreenProps<'RunList'>) {
         }
       : { message: t('runs.empty') };
 
-  const queueAction = {
-    label: t('queue.action'),
-    caption: queueStatus === 'enabled' ? undefined : t(`queue.${queueStatus}`),
-    icon: runIcon,
-    disabled: queueStatus === 'disabled',
-    onPress: queueSheet.open,
-  };
+  const actionBar = (
+    <ActionBar>
+      <MutationButton
+        label={t('queue.action')}
+        caption={queueStatus === 'enabled' ? undefined : t(`queue.${queueStatus}`)}
+        icon={runIcon}
+        disabled={queueStatus === 'disabled'}
+        style={styles.button}
+        onPress={queueSheet.open}
+      />
+    </ActionBar>
+  );
 
   return (
-    <Screen title={name} subtitle={project} footer={<ActionBar actions={[queueAction]} />}>
+    <Screen title={name} subtitle={project} footer={actionBar}>
       <RunFilterBar pipeline={reference} filters={filters} onChange={setFilters} />
       <QueryList
         testID="run-list"
@@ -64,3 +69,7 @@ export function RunListScreen({ route }: ScreenProps<'RunList'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

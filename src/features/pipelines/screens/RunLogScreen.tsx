@@ -1,11 +1,10 @@
 import pendingIcon from '@iconify-icons/material-symbols/hourglass-top-rounded';
-import moreIcon from '@iconify-icons/material-symbols/more-horiz';
 import logIcon from '@iconify-icons/material-symbols/terminal-rounded';
 import { useTranslation } from 'react-i18next';
 import { CodeSkeleton } from '../../../shared/code';
 import { useDisclosure } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { EmptyState, IconButton, QueryView, Screen, ScrollContent } from '../../../shared/ui';
+import { EmptyState, MoreButton, QueryView, Screen, ScrollContent } from '../../../shared/ui';
 import { LogRangeBar } from '../components/log/LogRangeBar';
 import { LogViewer } from '../components/log/LogViewer';
 import { useLogText, type LogSource } from '../hooks/useLogText';
@@ -20,22 +19,11 @@ interface PublishedLogProps {
 }
 
 function PublishedLog({ source, ...titles }: PublishedLogProps) {
-  const { t } = useTranslation(['pipelines', 'common']);
   const menu = useDisclosure();
   const { logText, textQuery, setStartLine } = useLogText(source);
 
   return (
-    <Screen
-      {...titles}
-      headerRight={
-        <IconButton
-          icon={moreIcon}
-          label={t('common:moreActions')}
-          disabled={!logText?.text}
-          onPress={menu.open}
-        />
-      }
-    >
+    <Screen {...titles} headerRight={<MoreButton disabled={!logText?.text} onPress={menu.open} />}>
       {logText && <LogRangeBar logText={logText} onChange={setStartLine} />}
       <QueryView query={textQuery} data={logText} skeleton={<CodeSkeleton />}>
         {({ text, range }) =>

@@ -59,7 +59,7 @@ export function DetailTabs({ review, pullRequest, tab, onTabChange }: DetailTabs
           message={t('detail.sourceMoved')}
           description={t('detail.sourceMovedDescription')}
           action={{ label: t('detail.review'), onPress: handleShowNewChanges }}
-          style={styles.notice}
+          isFullWidth
         />
       )}
       {isSummaryPinned && <PullRequestSummary pullRequest={pullRequest} style={styles.summary} />}
@@ -101,7 +101,6 @@ export function DetailTabs({ review, pullRequest, tab, onTabChange }: DetailTabs
 }
 
 const useStyles = defineStyles(colors => ({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
   summary: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -1,10 +1,9 @@
-import moreIcon from '@iconify-icons/material-symbols/more-horiz';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { IconButton, QueryView, Screen } from '../../../shared/ui';
-import { ActionBar } from '../components/actions/ActionBar';
+import { MoreButton, QueryView, Screen } from '../../../shared/ui';
+import { PullRequestActionBar } from '../components/actions/PullRequestActionBar';
 import { DetailTabs, type DetailTab } from '../components/DetailTabs';
 import { DiscussionComposer } from '../components/threads/DiscussionComposer';
 import { PullRequestMenu } from '../components/actions/PullRequestMenu';
@@ -12,7 +11,7 @@ import { useReview } from '../hooks/useReview';
 import type { DetailParams } from '../model/detailParams';
 
 function PullRequestDetail({ params }: { params: DetailParams }) {
-  const { t } = useTranslation(['pullRequests', 'common']);
+  const { t } = useTranslation('pullRequests');
   const [tab, setTab] = useState<DetailTab>('overview');
   const menu = useDisclosure();
   const review = useReview(params);
@@ -30,15 +29,13 @@ function PullRequestDetail({ params }: { params: DetailParams }) {
   }
 
   const actionBar = pullRequest.status !== 'completed' && (
-    <ActionBar review={review} pullRequest={pullRequest} />
+    <PullRequestActionBar review={review} pullRequest={pullRequest} />
   );
   return (
     <Screen
       title={title}
       subtitle={pullRequest.repositoryName}
-      headerRight={
-        <IconButton icon={moreIcon} label={t('common:moreActions')} onPress={menu.open} />
-      }
+      headerRight={<MoreButton onPress={menu.open} />}
       footer={tab === 'discussion' ? <DiscussionComposer pullRequestKey={review.key} /> : actionBar}
     >
       <DetailTabs review={review} pullRequest={pullRequest} tab={tab} onTabChange={setTab} />

@@ -3,12 +3,13 @@ import shareIcon from '@iconify-icons/material-symbols/ios-share-rounded';
 import logIcon from '@iconify-icons/material-symbols/monitor-heart-outline-rounded';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDeviceDispatch } from '../../../shared/device';
 import { useDisclosure } from '../../../shared/hooks';
 import { useServices } from '../../../shared/services';
 import { spacing } from '../../../shared/theme';
 import {
+  ActionBar,
   Button,
   ConfirmSheet,
   Divider,
@@ -32,7 +33,7 @@ export function DiagnosticsLogScreen() {
   }
 
   const actions = (
-    <View style={styles.actions}>
+    <ActionBar style={styles.actions}>
       <Button
         label={t('diagnostics.clear')}
         icon={clearIcon}
@@ -46,7 +47,7 @@ export function DiagnosticsLogScreen() {
         style={styles.action}
         onPress={handleShare}
       />
-    </View>
+    </ActionBar>
   );
 
   return (
@@ -80,11 +81,6 @@ export function DiagnosticsLogScreen() {
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.ms,
-  },
+  actions: { paddingVertical: spacing.ms },
   action: { flex: 1 },
 });

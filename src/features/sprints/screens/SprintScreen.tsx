@@ -1,10 +1,9 @@
-import moreIcon from '@iconify-icons/material-symbols/more-horiz';
 import hoursIcon from '@iconify-icons/material-symbols/timer-outline-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { IconButton, Notice, Screen, Tabs } from '../../../shared/ui';
+import { MoreButton, Notice, Screen, Tabs } from '../../../shared/ui';
 import type { WorkItem } from '../../workItems';
 import { useGetSprintItemsQuery } from '../api/sprintsApi';
 import { PlanningMenu, type SheetAction } from '../components/PlanningMenu';
@@ -20,7 +19,7 @@ import { tracksRemainingWork } from '../model/sprint';
 const REMAINING_WORK_ACTION_ID = 'remainingWork';
 
 export function SprintScreen({ route }: ScreenProps<'Sprint'>) {
-  const { t } = useTranslation(['sprints', 'common']);
+  const { t } = useTranslation('sprints');
   const { formatDayRange } = useSprintFormatters();
   const { sprint, initialTab = 'overview' } = route.params;
   const { team, iteration } = sprint;
@@ -49,9 +48,7 @@ export function SprintScreen({ route }: ScreenProps<'Sprint'>) {
     <Screen
       title={iteration.name}
       subtitle={formatDayRange(iteration.dates)}
-      headerRight={
-        <IconButton icon={moreIcon} label={t('common:moreActions')} onPress={shareMenu.open} />
-      }
+      headerRight={<MoreButton onPress={shareMenu.open} />}
     >
       <Tabs
         tabs={[

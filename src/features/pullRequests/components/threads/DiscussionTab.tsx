@@ -9,6 +9,7 @@ import {
   Chip,
   ChipRow,
   EmptyState,
+  NO_SCROLL_ANCHORING,
   QueryView,
   ScrollContent,
   useRefreshControl,
@@ -27,8 +28,6 @@ import { SystemEventRow } from './SystemEventRow';
 import { ThreadCard } from './ThreadCard';
 import { ThreadLocation } from './ThreadLocation';
 
-// Anchoring would hide a new thread above the one that was first.
-const NO_SCROLL_ANCHORING = { disabled: true };
 /** Taller than a keyboard, so that a comment stays mounted while its edit sheet is open. */
 const DRAW_DISTANCE_DP = 600;
 

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { codeColors, CodeLine, CodeViewer, ViewportRow } from '../../../../shared/code';
-import { spacing } from '../../../../shared/theme';
 import { Notice } from '../../../../shared/ui';
 import { useDiffOptions } from '../../hooks/useDiffOptions';
 import { useFileDiff } from '../../hooks/useFileDiff';
@@ -68,7 +66,7 @@ export function TextDiff({ change, oldText, newText, review }: TextDiffProps) {
   return (
     <>
       <DiffSummary change={change} diff={diff} ignoresWhitespace={ignoresWhitespace} />
-      {isTruncated && <Notice tone="warning" message={t('diff.truncated')} style={styles.notice} />}
+      {isTruncated && <Notice tone="warning" message={t('diff.truncated')} isFullWidth />}
       {note && (
         <Notice
           tone={note === 'timedOut' ? 'warning' : 'primary'}
@@ -76,7 +74,7 @@ export function TextDiff({ change, oldText, newText, review }: TextDiffProps) {
             from: oldVersion.lineEnding,
             to: newVersion.lineEnding,
           })}
-          style={styles.notice}
+          isFullWidth
         />
       )}
       <CodeViewer
@@ -91,7 +89,3 @@ export function TextDiff({ change, oldText, newText, review }: TextDiffProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
-});

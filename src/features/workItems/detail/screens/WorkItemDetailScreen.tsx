@@ -1,6 +1,5 @@
 import offlineIcon from '@iconify-icons/material-symbols/cloud-off-outline-rounded';
 import editIcon from '@iconify-icons/material-symbols/edit-outline-rounded';
-import moreIcon from '@iconify-icons/material-symbols/more-horiz';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -12,6 +11,7 @@ import { radii } from '../../../../shared/theme';
 import {
   EmptyState,
   IconButton,
+  MoreButton,
   QueryView,
   Screen,
   ScrollContent,
@@ -71,7 +71,7 @@ export function WorkItemDetailScreen({ route, navigation }: ScreenProps<'WorkIte
         label={t('common:edit')}
         onPress={() => navigation.navigate('WorkItemEditor', { project, workItemId })}
       />
-      <IconButton icon={moreIcon} label={t('common:moreActions')} onPress={menu.open} />
+      <MoreButton onPress={menu.open} />
     </View>
   );
   const composer = (

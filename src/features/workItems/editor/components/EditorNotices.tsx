@@ -1,9 +1,7 @@
 import draftIcon from '@iconify-icons/material-symbols/history-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isTransientError, toApiError } from '../../../../shared/api';
-import { spacing } from '../../../../shared/theme';
 import { ErrorNotice, Notice } from '../../../../shared/ui';
 import type { EditorDraft } from '../model/draft';
 
@@ -33,14 +31,12 @@ export function EditorNotices(props: EditorNoticesProps) {
 
   return (
     <>
-      {error !== undefined && (
-        <ErrorNotice error={error} action={errorAction} style={styles.notice} />
-      )}
+      {error !== undefined && <ErrorNotice error={error} action={errorAction} isFullWidth />}
       {draft?.createdId !== undefined && !isSaving && (
         <Notice
           tone="warning"
           message={t('editor.partlySaved', { id: draft.createdId })}
-          style={styles.notice}
+          isFullWidth
         />
       )}
       {draft && draft === restoredDraft && !draft.createdId && !error && (
@@ -48,13 +44,9 @@ export function EditorNotices(props: EditorNoticesProps) {
           icon={draftIcon}
           message={t('editor.draftRestored')}
           action={{ label: t('editor.discard'), onPress: onDiscard }}
-          style={styles.notice}
+          isFullWidth
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
-});

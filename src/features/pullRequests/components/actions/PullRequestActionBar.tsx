@@ -1,23 +1,23 @@
 import publishIcon from '@iconify-icons/material-symbols/publish-rounded';
 import reactivateIcon from '@iconify-icons/material-symbols/undo-rounded';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../../../shared/api';
 import { spacing } from '../../../../shared/theme';
-import { MutationButton } from '../../../../shared/ui';
+import { ActionBar, MutationButton } from '../../../../shared/ui';
 import { usePullRequestUpdate } from '../../hooks/usePullRequestUpdate';
 import type { Review } from '../../hooks/useReview';
 import { findReviewer, VOTES, type PullRequest } from '../../model/pullRequest';
 import { CompleteButton } from './CompleteButton';
 import { VoteButton } from './VoteButton';
 
-interface ActionBarProps {
+interface PullRequestActionBarProps {
   review: Review;
   pullRequest: PullRequest;
 }
 
 /** The main actions of a pull request that is not completed. */
-export function ActionBar({ review, pullRequest }: ActionBarProps) {
+export function PullRequestActionBar({ review, pullRequest }: PullRequestActionBarProps) {
   const { t } = useTranslation('pullRequests');
   const userId = useCurrentUser()?.id;
   const updatePullRequest = usePullRequestUpdate(review.key);
@@ -26,27 +26,31 @@ export function ActionBar({ review, pullRequest }: ActionBarProps) {
 
   if (pullRequest.status === 'abandoned') {
     return (
-      <MutationButton
-        label={t('actions.reactivate')}
-        icon={reactivateIcon}
-        style={styles.bar}
-        onPress={() => updatePullRequest({ status: 'active' })}
-      />
+      <ActionBar>
+        <MutationButton
+          label={t('actions.reactivate')}
+          icon={reactivateIcon}
+          style={styles.button}
+          onPress={() => updatePullRequest({ status: 'active' })}
+        />
+      </ActionBar>
     );
   }
   // The service refuses votes on a draft.
   if (pullRequest.isDraft) {
     return (
-      <MutationButton
-        label={t('actions.publish')}
-        icon={publishIcon}
-        style={styles.bar}
-        onPress={() => updatePullRequest({ isDraft: false })}
-      />
+      <ActionBar>
+        <MutationButton
+          label={t('actions.publish')}
+          icon={publishIcon}
+          style={styles.button}
+          onPress={() => updatePullRequest({ isDraft: false })}
+        />
+      </ActionBar>
     );
   }
   return (
-    <View style={styles.bar}>
+    <ActionBar>
       <VoteButton
         pullRequestKey={review.key}
         pullRequest={pullRequest}
@@ -59,16 +63,10 @@ export function ActionBar({ review, pullRequest }: ActionBarProps) {
         variant={isVoteDue ? 'secondary' : 'primary'}
         style={styles.button}
       />
-    </View>
+    </ActionBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    marginHorizontal: spacing.lg,
-    marginVertical: spacing.sm,
-  },
   button: { flex: 1, paddingHorizontal: spacing.xxs },
 });
