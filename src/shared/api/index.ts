@@ -26,6 +26,6 @@ export { syncListCache, useFetchedAt } from './listCacheSync';
 export { mapOptionalTime } from './optionalTime';
 export { getWebUrl, parseOrganizationUrl } from './organizationUrls';
 export { createPagingOptions, fetchAllPages, fetchPage, getPageItems, type Page } from './paging';
-export type { QueryState } from './queryState';
+export { hasQueryFailed, type QueryState } from './queryState';
 export { readQuery } from './readQuery';
 export { ScopeContext, useScope, type Scope } from './scope';

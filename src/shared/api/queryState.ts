@@ -11,3 +11,8 @@ export interface QueryState {
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => unknown;
 }
+
+/** A query keeps its `error` while it retries. This is true only once no request is pending. */
+export function hasQueryFailed({ error, isFetching }: QueryState): boolean {
+  return error !== undefined && !isFetching;
+}

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isTransientError } from '../api';
-import { useAsyncAction } from '../hooks';
+import { useAsyncAction, useIsMountedRef } from '../hooks';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { MutationButton } from './MutationButton';
@@ -33,15 +33,8 @@ function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
   const closeSheet = useCloseSheet();
   const [error, setError] = useState<unknown>();
   const [isConfirmed, setIsConfirmed] = useState(false);
-  const isMountedRef = useRef(true);
+  const isMountedRef = useIsMountedRef();
   const ConfirmButton = props.isLocal ? Button : MutationButton;
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   async function confirmAction() {
     setError(undefined);

@@ -2,7 +2,7 @@ import checkIcon from '@iconify-icons/material-symbols/check-rounded';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { QueryState } from '../api';
+import { hasQueryFailed, type QueryState } from '../api';
 import { useIsOffline } from '../device';
 import { spacing } from '../theme';
 import { matchesSearch } from '../utils/matchesSearch';
@@ -52,7 +52,7 @@ function matchesOption(option: Option<OptionValue>, searchText: string): boolean
 function OptionsPlaceholder({ isLoaded, query }: { isLoaded: boolean; query?: QueryState }) {
   const { t } = useTranslation();
 
-  if (query?.error && !query.isFetching) {
+  if (query && hasQueryFailed(query)) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
   if (!isLoaded || query?.isFetching) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toApiError, useFetchedAt, type QueryState } from '../api';
+import { hasQueryFailed, toApiError, useFetchedAt, type QueryState } from '../api';
 import { useIsOffline } from '../device';
 import { useFormatters } from '../hooks';
 import { defineStyles, spacing } from '../theme';
@@ -15,7 +15,7 @@ export function QueryStatus({ query }: { query: QueryState }) {
   const isOffline = useIsOffline();
   const fetchedAt = useFetchedAt(query);
 
-  const hasRefreshFailed = !!query.error && !query.isFetching && !query.isFetchNextPageError;
+  const hasRefreshFailed = hasQueryFailed(query) && !query.isFetchNextPageError;
   const isExplainedByBanner = isOffline && toApiError(query.error).kind === 'network';
 
   return (

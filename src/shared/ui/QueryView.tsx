@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { QueryState } from '../api';
+import { hasQueryFailed, type QueryState } from '../api';
 import { ErrorState } from './EmptyState';
 import { QueryStatus } from './QueryStatus';
 import { ScrollContent } from './ScrollContent';
@@ -24,7 +24,7 @@ export function QueryView<Data>({ query, data, skeleton, children }: QueryViewPr
       </View>
     );
   }
-  if (query.error && !query.isFetching) {
+  if (hasQueryFailed(query)) {
     return (
       <ScrollContent>
         <ErrorState error={query.error} onRetry={query.refetch} />

@@ -15,6 +15,7 @@ export { HeaderTitle } from './HeaderTitle';
 export { Icon, type IconSource } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { InlineQueryError } from './InlineQueryError';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MenuRow, MenuSheet, type MenuAction } from './MenuSheet';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../shared/device';
 import { radii, spacing } from '../../../shared/theme';
-import { ErrorNotice, Panel, Section, Skeleton, SkeletonBlock } from '../../../shared/ui';
+import { InlineQueryError, Panel, Section, Skeleton, SkeletonBlock } from '../../../shared/ui';
 import { useBlobQuery } from '../hooks/useBlobQuery';
 import { getFileName } from '../model/paths';
 import type { PathLocator } from '../model/repository';
@@ -13,9 +13,9 @@ interface ReadmeProps {
 }
 
 export function Readme({ locator, objectId }: ReadmeProps) {
-  const { currentData, error, isFetching, refetch } = useBlobQuery(locator, [objectId]);
+  const contentQuery = useBlobQuery(locator, [objectId]);
   const isOffline = useIsOffline();
-  const content = currentData?.[0];
+  const content = contentQuery.currentData?.[0];
 
   if (content ? content.kind !== 'text' : isOffline) {
     return null;
@@ -28,19 +28,12 @@ export function Readme({ locator, objectId }: ReadmeProps) {
             <MarkdownDocument locator={locator} text={content.text} />
           </Panel>
         )}
-        {!content && isFetching && (
+        {!content && contentQuery.isFetching && (
           <Skeleton>
             <SkeletonBlock height={160} borderRadius={radii.md} />
           </Skeleton>
         )}
-        {!content && !isFetching && (
-          <ErrorNotice
-            error={error}
-            onRetry={() => {
-              void refetch();
-            }}
-          />
-        )}
+        {!content && <InlineQueryError query={contentQuery} />}
       </Section>
     </View>
   );

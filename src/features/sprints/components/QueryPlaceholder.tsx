@@ -1,5 +1,5 @@
-import type { QueryState } from '../../../shared/api';
-import { ErrorNotice, Skeleton, SkeletonBlock } from '../../../shared/ui';
+import { hasQueryFailed, type QueryState } from '../../../shared/api';
+import { InlineQueryError, Skeleton, SkeletonBlock } from '../../../shared/ui';
 
 interface QueryPlaceholderProps {
   query: QueryState;
@@ -9,8 +9,8 @@ interface QueryPlaceholderProps {
 
 /** Stands in for a part of a screen that loads after the rest, and shows its error. */
 export function QueryPlaceholder({ query, height }: QueryPlaceholderProps) {
-  if (query.error && !query.isFetching) {
-    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  if (hasQueryFailed(query)) {
+    return <InlineQueryError query={query} />;
   }
   return (
     <Skeleton>

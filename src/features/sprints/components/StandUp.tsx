@@ -1,10 +1,10 @@
 import teamIcon from '@iconify-icons/material-symbols/group-outline-rounded';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { QueryState } from '../../../shared/api';
+import { hasQueryFailed, type QueryState } from '../../../shared/api';
 import { useIsOffline } from '../../../shared/device';
 import { spacing } from '../../../shared/theme';
-import { Badge, ErrorNotice, QueryList, Text } from '../../../shared/ui';
+import { Badge, InlineQueryError, QueryList, Text } from '../../../shared/ui';
 import { useGetStandUpHistoryQuery } from '../api/sprintsApi';
 import { useSprintCalendar } from '../hooks/useSprintCalendar';
 import { useSprintFormatters } from '../hooks/useSprintFormatters';
@@ -23,7 +23,7 @@ export function StandUp({ sprint, itemsQuery, workItems, ...actions }: SprintTab
   const lastWorkingDay = subtractWorkingDays(today, 1, calendar);
   const historyQuery = useGetStandUpHistoryQuery({ ...sprint, lastWorkingDay });
   const secondaryQueries: QueryState[] = [capacityQuery, historyQuery];
-  const failedQuery = secondaryQueries.find(query => query.error && !query.isFetching);
+  const failedQuery = secondaryQueries.find(hasQueryFailed);
 
   const reports =
     workItems &&
@@ -40,9 +40,7 @@ export function StandUp({ sprint, itemsQuery, workItems, ...actions }: SprintTab
 
   const header = (
     <View style={styles.header}>
-      {failedQuery && !isOffline && (
-        <ErrorNotice error={failedQuery.error} onRetry={failedQuery.refetch} />
-      )}
+      {failedQuery && !isOffline && <InlineQueryError query={failedQuery} />}
       <View style={styles.summary}>
         <Text variant="label" color="mutedText" style={styles.period}>
           {t('standUp.since', { weekday: formatWeekday(lastWorkingDay) })}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { QueryState } from '../../../../shared/api';
+import { hasQueryFailed, type QueryState } from '../../../../shared/api';
 import { useIsOffline } from '../../../../shared/device';
-import { ErrorNotice, RowGroup, Section } from '../../../../shared/ui';
+import { InlineQueryError, RowGroup, Section } from '../../../../shared/ui';
 import { WorkItemRow, type WorkItem } from '../../../workItems';
 
 interface WorkItemsSectionProps {
@@ -13,13 +13,13 @@ export function WorkItemsSection({ query }: WorkItemsSectionProps) {
   const isOffline = useIsOffline();
   const workItems = query.currentData ?? [];
 
-  if (workItems.length === 0 && (!query.error || isOffline)) {
+  if (workItems.length === 0 && (!hasQueryFailed(query) || isOffline)) {
     return null;
   }
   return (
     <Section title={t('detail.workItems')}>
       {workItems.length === 0 ? (
-        <ErrorNotice error={query.error} onRetry={query.refetch} />
+        <InlineQueryError query={query} />
       ) : (
         <RowGroup>
           {workItems.map(workItem => (

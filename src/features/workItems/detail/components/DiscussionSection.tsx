@@ -1,7 +1,7 @@
 import earlierIcon from '@iconify-icons/material-symbols/keyboard-arrow-up-rounded';
 import { useTranslation } from 'react-i18next';
-import type { QueryState } from '../../../../shared/api';
-import { ErrorNotice, ListRow, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
+import { hasQueryFailed, type QueryState } from '../../../../shared/api';
+import { InlineQueryError, ListRow, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
 import type { WorkItemRef } from '../../api/workItemRequests';
 import type { WorkItemComment } from '../api/commentRequests';
 import { ActionRow } from './ActionRow';
@@ -15,13 +15,11 @@ interface DiscussionSectionProps extends WorkItemRef {
 
 export function DiscussionSection({ query, comments, ...workItemRef }: DiscussionSectionProps) {
   const { t } = useTranslation('workItemDetail');
-  const hasFailed = query.error !== undefined && !query.isFetching;
-  const retryRequest = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
 
   return (
     <Section title={t('discussion.title')}>
-      {hasFailed && <ErrorNotice error={query.error} onRetry={retryRequest} />}
-      {(comments !== undefined || !hasFailed) && (
+      <InlineQueryError query={query} />
+      {(comments !== undefined || !hasQueryFailed(query)) && (
         <RowGroup>
           {!comments && <ListSkeleton rowCount={2} />}
           {comments?.length === 0 && (

@@ -2,8 +2,8 @@ import addLinkIcon from '@iconify-icons/material-symbols/add-link-rounded';
 import expandIcon from '@iconify-icons/material-symbols/keyboard-arrow-down-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../../../shared/hooks';
-import { Badge, ErrorNotice, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
+import { useDisclosure, useShowMore } from '../../../../shared/hooks';
+import { Badge, InlineQueryError, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
 import { WorkItemRow } from '../../components/WorkItemRow';
 import type { WorkItemDetail } from '../../model/workItem';
 import { useListLinkedWorkItemsQuery } from '../api/linksApi';
@@ -21,13 +21,12 @@ export function LinksSection({ workItem }: { workItem: WorkItemDetail }) {
   const getLinkTypeName = useLinkTypeName();
   const typeSheet = useDisclosure();
   const [newLinkType, setNewLinkType] = useState<LinkType>();
-  const [visibleCount, setVisibleCount] = useState(LINKS_PER_PAGE);
   const links = getLinks(workItem.relations, workItem.project);
-  const visibleLinks = links.slice(0, visibleCount);
+  const { visibleItems: visibleLinks, hiddenCount, showMore } = useShowMore(links, LINKS_PER_PAGE);
   const ids = getLinkedWorkItemIds(visibleLinks);
   const targetsQuery = useListLinkedWorkItemsQuery({ ids });
   // `data` keeps the known rows on screen while a changed list of ids loads.
-  const { data: targets, error, isFetching } = targetsQuery;
+  const { data: targets, isFetching } = targetsQuery;
 
   function renderLink(link: Link, index: number) {
     if (link.kind !== 'workItem') {
@@ -39,22 +38,14 @@ export function LinksSection({ workItem }: { workItem: WorkItemDetail }) {
     return target && <WorkItemRow key={index} workItem={target} trailing={badge} />;
   }
 
-  function handleRetry() {
-    void targetsQuery.refetch();
-  }
-
   return (
     <Section title={t('links.title')}>
-      {error && !isFetching && <ErrorNotice error={error} onRetry={handleRetry} />}
+      <InlineQueryError query={targetsQuery} />
       <RowGroup>
         {!targets && isFetching && ids.length > 0 && <ListSkeleton rowCount={ids.length} />}
         {visibleLinks.map(renderLink)}
-        {links.length > visibleCount && (
-          <ActionRow
-            label={t('links.showMore')}
-            icon={expandIcon}
-            onPress={() => setVisibleCount(visibleCount + LINKS_PER_PAGE)}
-          />
+        {hiddenCount > 0 && (
+          <ActionRow label={t('links.showMore')} icon={expandIcon} onPress={showMore} />
         )}
         <ActionRow label={t('links.add')} icon={addLinkIcon} onPress={typeSheet.open} />
       </RowGroup>

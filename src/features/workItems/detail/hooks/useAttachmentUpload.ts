@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useIsMountedRef } from '../../../../shared/hooks';
 import { useServices, type PickedFile } from '../../../../shared/services';
 import { showErrorToast } from '../../../../shared/ui';
 import type { WorkItemRef } from '../../api/workItemRequests';
@@ -23,12 +24,10 @@ export function useAttachmentUpload(workItemRef: WorkItemRef) {
   const [upload, setUpload] = useState<Upload>();
   const abortRequestRef = useRef<() => void>(undefined);
   const failedFileRef = useRef<PickedFile>(undefined);
-  const isMountedRef = useRef(true);
+  const isMountedRef = useIsMountedRef();
 
   useEffect(() => {
-    isMountedRef.current = true;
     return () => {
-      isMountedRef.current = false;
       if (failedFileRef.current) {
         fileSystem.deleteFile(failedFileRef.current.uri).catch(showErrorToast);
       }

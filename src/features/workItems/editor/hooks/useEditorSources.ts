@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { QueryState } from '../../../../shared/api';
+import { hasQueryFailed, type QueryState } from '../../../../shared/api';
 import {
   PROCESS_QUERY_OPTIONS,
   useListFieldDefinitionsQuery,
@@ -42,7 +42,7 @@ export function useEditorSources({ project, workItemId, parentId, typeName }: So
     definitionsQuery,
     typeFieldsQuery,
   ].filter(({ isUninitialized, currentData }) => !isUninitialized && !currentData);
-  const failedQueries = unloadedQueries.filter(({ error, isFetching }) => error && !isFetching);
+  const failedQueries = unloadedQueries.filter(hasQueryFailed);
   const query: QueryState = {
     error: failedQueries[0]?.error,
     isFetching: unloadedQueries.some(({ isFetching }) => isFetching),
