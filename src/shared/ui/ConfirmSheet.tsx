@@ -34,6 +34,7 @@ function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
   const [error, setError] = useState<unknown>();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const isMountedRef = useIsMountedRef();
+  const canRetry = isTransientError(error) && !props.disabled;
   const ConfirmButton = props.isLocal ? Button : MutationButton;
 
   async function confirmAction() {
@@ -53,7 +54,7 @@ function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
       {props.message ? <Text color="mutedText">{props.message}</Text> : null}
       {props.children}
       {error !== undefined && (
-        <ErrorNotice error={error} onRetry={isTransientError(error) ? runAction : undefined} />
+        <ErrorNotice error={error} onRetry={canRetry ? runAction : undefined} />
       )}
       <View style={styles.buttons}>
         <ConfirmButton
