@@ -54,6 +54,7 @@ function defineCommentWrite<Result, Argument extends WorkItemRef>(
     }),
     // A comment increments the item's `rev`, which the response omits.
     invalidatesTags: invalidateOnSuccess(({ workItemId }: Argument) => [
+      'WorkItemList' as const,
       { type: 'WorkItem' as const, id: workItemId },
       { type: 'WorkItemComments' as const, id: workItemId },
     ]),
