@@ -17,6 +17,8 @@ export interface Override extends RequestMatcher {
   delayMs?: number;
   /** Closes the socket with no response, before or after the route has run. */
   dropConnection?: 'beforeRoute' | 'afterRoute';
+  /** Called just before the socket closes. A test with fake timers causes a timeout here. */
+  onBeforeDrop?: () => void;
   /** How many requests the override applies to. Unlimited by default. */
   count?: number;
   /** Holds matching requests until it resolves. */
@@ -58,6 +60,7 @@ export function applyOverrides(overrides: Override[]) {
       await next();
     }
     if (override.dropConnection) {
+      override.onBeforeDrop?.();
       context.env.incoming.socket.destroy();
     }
     Object.entries(override.headers ?? {}).forEach(([name, value]) => context.header(name, value));

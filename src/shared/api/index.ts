@@ -29,3 +29,4 @@ export { createPagingOptions, fetchAllPages, fetchPage, getPageItems, type Page 
 export { hasQueryFailed, type QueryState } from './queryState';
 export { readQuery } from './readQuery';
 export { ScopeContext, useScope, type Scope } from './scope';
+export { createRecordOnce, isResultOfAttempt, type RetriableWrite } from './writeAttempts';

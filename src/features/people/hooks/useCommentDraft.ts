@@ -1,3 +1,4 @@
+import type { RetriableWrite } from '../../../shared/api';
 import { useDraft } from '../../../shared/device';
 import { decodeMentions, encodeMentions, type CommentDraft } from '../model/mentions';
 import { useMentionNames } from './useMentionNames';
@@ -11,12 +12,12 @@ export interface CommentDraftOptions {
   /** The Markdown of the comment that is being edited. */
   initialMarkdown?: string;
   /** Sends the comment. If it rejects, the text stays and the error shows beside it. */
-  onSubmit: (markdown: string) => Promise<unknown>;
+  onSubmit: (markdown: string, attemptTimes: number[]) => Promise<unknown>;
 }
 
 export function useCommentDraft(options: CommentDraftOptions) {
   const { project, draftKey, initialMarkdown = '', onSubmit } = options;
-  const [storedDraft, setStoredDraft] = useDraft<CommentDraft>(draftKey);
+  const [storedDraft, setStoredDraft] = useDraft<CommentDraft & RetriableWrite>(draftKey);
   const getMentionName = useMentionNames(project, initialMarkdown);
   const resolveIdentityId = useResolveIdentityId();
   const initialDraft = decodeMentions(initialMarkdown, getMentionName);
@@ -31,6 +32,9 @@ export function useCommentDraft(options: CommentDraftOptions) {
   }
 
   async function submitDraft() {
+    const attemptTimes = storedDraft?.attemptTimes ?? [];
+    // Stored with the text, so that a retry after a relaunch also knows of this attempt.
+    setStoredDraft(storedDraft && { ...storedDraft, attemptTimes: [...attemptTimes, Date.now()] });
     const mentions = await Promise.all(
       draft.mentions
         .filter(({ label }) => draft.text.includes(label))
@@ -39,7 +43,7 @@ export function useCommentDraft(options: CommentDraftOptions) {
           identityId: await resolveIdentityId(identityId),
         })),
     );
-    await onSubmit(encodeMentions({ text: draft.text, mentions }));
+    await onSubmit(encodeMentions({ text: draft.text, mentions }), attemptTimes);
     discardDraft();
   }
 

@@ -1,5 +1,5 @@
 import { apiPath, createQueryFn, invalidateOnSuccess, type HttpClient } from '../../../shared/api';
-import type { Policies } from '../model/policy';
+import { isBuildInProgress, type Policies } from '../model/policy';
 import { mapPolicies, type PolicyEvaluationResponse } from './policyResponse';
 import { getTag, taggedApi } from './tags';
 
@@ -22,7 +22,13 @@ async function fetchPolicies(client: HttpClient, { projectId, pullRequestId }: P
   return mapPolicies(evaluations);
 }
 
-async function requeueEvaluation(client: HttpClient, { projectId, evaluationId }: RequeueRequest) {
+/** Does nothing when the build is already queued, as by an attempt whose response was lost. */
+async function requeueEvaluation(client: HttpClient, request: RequeueRequest) {
+  const { projectId, evaluationId } = request;
+  const { evaluations } = await fetchPolicies(client, request);
+  if (evaluations.filter(isBuildInProgress).some(({ id }) => id === evaluationId)) {
+    return null;
+  }
   await client.patch(apiPath`/${projectId}/_apis/policy/evaluations/${evaluationId}`, undefined, {
     params: PREVIEW_PARAMS,
   });

@@ -1,12 +1,14 @@
 import {
   apiPath,
   readCurrentUser,
+  toApiError,
   type HttpClient,
   type OperationContext,
 } from '../../../shared/api';
 import type { CompletionOptions } from '../model/completion';
 import type { Iteration } from '../model/iteration';
 import type { PullRequest, PullRequestKey, Reviewer, Vote } from '../model/pullRequest';
+import { fetchActivePullRequests, fetchPullRequestById } from './listRequests';
 import { getPullRequestPath } from './pullRequestPath';
 import {
   mapPullRequest,
@@ -106,7 +108,7 @@ export async function saveReviewer(
   return mapReviewer(response);
 }
 
-export async function createPullRequest(
+async function postPullRequest(
   client: HttpClient,
   { project, repository, sourceBranch, targetBranch, reviewerIds, ...fields }: NewPullRequest,
 ): Promise<PullRequest> {
@@ -120,4 +122,51 @@ export async function createPullRequest(
     },
   );
   return mapPullRequest(response);
+}
+
+/** True when the service refused a second active pull request between the same branches. */
+export function isDuplicatePullRequestError(error: unknown): boolean {
+  return toApiError(error).typeKey === 'GitPullRequestExistsException';
+}
+
+/** Returns the user's active pull request that has the branches and the text of `request`. */
+async function findEqualPullRequest(
+  client: HttpClient,
+  request: NewPullRequest,
+  context: OperationContext,
+): Promise<PullRequest | undefined> {
+  const { project, repository, sourceBranch, targetBranch, title, description } = request;
+  const ownPullRequests = await fetchActivePullRequests(
+    client,
+    { project, involvement: 'mine' },
+    context,
+  );
+  const listed = ownPullRequests.find(
+    ({ repositoryId, repositoryName, sourceRefName, targetRefName }) =>
+      [repositoryId, repositoryName].includes(repository) &&
+      sourceRefName === `refs/heads/${sourceBranch}` &&
+      targetRefName === `refs/heads/${targetBranch}`,
+  );
+  // Lists truncate the description.
+  const existing = listed && (await fetchPullRequestById(client, listed.id));
+  const isEqual = existing?.title === title && (existing.description ?? '') === description;
+  return isEqual ? existing : undefined;
+}
+
+/** A retry after a lost response returns the pull request that the earlier attempt created. */
+export async function createPullRequest(
+  client: HttpClient,
+  request: NewPullRequest,
+  context: OperationContext,
+): Promise<PullRequest> {
+  try {
+    return await postPullRequest(client, request);
+  } catch (error) {
+    const existing =
+      isDuplicatePullRequestError(error) && (await findEqualPullRequest(client, request, context));
+    if (!existing) {
+      throw error;
+    }
+    return existing;
+  }
 }

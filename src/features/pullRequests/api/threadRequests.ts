@@ -1,8 +1,19 @@
-import { apiPath, type HttpClient } from '../../../shared/api';
+import {
+  apiPath,
+  createRecordOnce,
+  type HttpClient,
+  type OperationContext,
+  type RetriableWrite,
+} from '../../../shared/api';
 import type { DiffPosition } from '../../repos';
 import { MERGE_BASE, type Comparison } from '../model/iteration';
 import type { PullRequestKey } from '../model/pullRequest';
-import type { Thread, ThreadComment, ThreadStatus } from '../model/thread';
+import {
+  getCommentThreads,
+  type Thread,
+  type ThreadComment,
+  type ThreadStatus,
+} from '../model/thread';
 import { getPullRequestPath } from './pullRequestPath';
 import {
   mapComment,
@@ -30,7 +41,7 @@ export interface ThreadAnchor {
   lineText: string;
 }
 
-export interface NewThread {
+export interface NewThread extends RetriableWrite {
   key: PullRequestKey;
   content: string;
   anchor?: ThreadAnchor;
@@ -44,7 +55,7 @@ interface ThreadKey {
 export type ThreadStatusUpdate = ThreadKey & { status: ThreadStatus };
 export type CommentKey = ThreadKey & { commentId: number };
 /** Edits the comment with `commentId`, or adds a reply when it is absent. */
-export type CommentUpdate = ThreadKey & { commentId?: number; content: string };
+export type CommentUpdate = ThreadKey & RetriableWrite & { commentId?: number; content: string };
 
 export async function fetchThreads(
   client: HttpClient,
@@ -76,7 +87,7 @@ function toThreadContexts(anchor: ThreadAnchor) {
   };
 }
 
-export async function createThread(
+async function postThread(
   client: HttpClient,
   { key, content, anchor }: NewThread,
 ): Promise<Thread> {
@@ -86,6 +97,30 @@ export async function createThread(
     ...(anchor && toThreadContexts(anchor)),
   });
   return mapThread(thread);
+}
+
+export function createThread(
+  client: HttpClient,
+  newThread: NewThread,
+  context: OperationContext,
+): Promise<Thread> {
+  const { key, content, anchor } = newThread;
+  return createRecordOnce(context, newThread, {
+    createRecord: () => postThread(client, newThread),
+    async fetchEqualRecords() {
+      return getCommentThreads(await fetchThreads(client, { key }))
+        .filter(
+          ({ filePath, position }) =>
+            filePath === anchor?.filePath && position?.line === anchor?.position.line,
+        )
+        .flatMap(record => {
+          const [comment] = record.comments;
+          return comment?.content === content
+            ? { record, author: comment.author, createdDate: comment.publishedDate }
+            : [];
+        });
+    },
+  });
 }
 
 export async function setThreadStatus(
@@ -99,14 +134,31 @@ function getCommentPath({ key, threadId, commentId }: CommentKey) {
   return getPullRequestPath(key, apiPath`/threads/${threadId}/comments/${commentId}`);
 }
 
+function createReply(client: HttpClient, reply: CommentUpdate, context: OperationContext) {
+  const { key, threadId, content } = reply;
+  return createRecordOnce(context, reply, {
+    async createRecord() {
+      const path = getPullRequestPath(key, apiPath`/threads/${threadId}/comments`);
+      const body = { parentCommentId: ROOT_COMMENT_ID, content, commentType: 'text' };
+      return mapComment(await client.post<CommentResponse>(path, body));
+    },
+    async fetchEqualRecords() {
+      return getCommentThreads(await fetchThreads(client, { key }))
+        .flatMap(({ id, comments }) => (id === threadId ? comments : []))
+        .filter(comment => comment.content === content)
+        .map(record => ({ record, author: record.author, createdDate: record.publishedDate }));
+    },
+  });
+}
+
 export async function saveComment(
   client: HttpClient,
-  { key, threadId, commentId, content }: CommentUpdate,
+  update: CommentUpdate,
+  context: OperationContext,
 ): Promise<ThreadComment> {
+  const { key, threadId, commentId, content } = update;
   if (commentId === undefined) {
-    const path = getPullRequestPath(key, apiPath`/threads/${threadId}/comments`);
-    const reply = { parentCommentId: ROOT_COMMENT_ID, content, commentType: 'text' };
-    return mapComment(await client.post<CommentResponse>(path, reply));
+    return createReply(client, update, context);
   }
   const path = getCommentPath({ key, threadId, commentId });
   return mapComment(await client.patch<CommentResponse>(path, { content }));

@@ -56,7 +56,7 @@ const threadsApi = taggedApi.injectEndpoints({
 
     createPullRequestThread: build.mutation<null, NewThread>({
       queryFn: createQueryFn(async (client, request, context) => {
-        const thread = await createThread(client, request);
+        const thread = await createThread(client, request, context);
         updateCachedThreads(context, request.key, threads => {
           if (threads.every(({ id }) => id !== thread.id)) {
             threads.push(thread);
@@ -80,7 +80,7 @@ const threadsApi = taggedApi.injectEndpoints({
 
     savePullRequestComment: build.mutation<null, CommentUpdate>({
       queryFn: createQueryFn(async (client, request, context) => {
-        const comment = await saveComment(client, request);
+        const comment = await saveComment(client, request, context);
         updateCachedThread(context, request, thread => {
           thread.comments = thread.comments
             .filter(({ id }) => id !== comment.id)

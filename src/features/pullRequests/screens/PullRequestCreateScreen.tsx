@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toApiError } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
 import {
@@ -16,13 +15,12 @@ import {
   TextField,
 } from '../../../shared/ui';
 import { CommentInput } from '../../people';
+import { isDuplicatePullRequestError } from '../api/pullRequestRequests';
 import { BranchField, RepositoryField } from '../components/create/BranchFields';
 import { ReviewersField } from '../components/create/ReviewersField';
 import { useCreateForm } from '../hooks/useCreateForm';
 import { getDetailParams } from '../model/detailParams';
 import type { PullRequest } from '../model/pullRequest';
-
-const DUPLICATE_TYPE_KEY = 'GitPullRequestExistsException';
 
 export function PullRequestCreateScreen({ route, navigation }: ScreenProps<'PullRequestCreate'>) {
   const { t } = useTranslation(['pullRequests', 'common']);
@@ -35,7 +33,7 @@ export function PullRequestCreateScreen({ route, navigation }: ScreenProps<'Pull
   }
 
   function handleError(error: unknown, retrySubmit: () => void) {
-    if (toApiError(error).typeKey === DUPLICATE_TYPE_KEY) {
+    if (isDuplicatePullRequestError(error)) {
       showToast({ tone: 'error', message: t('create.errors.duplicate') });
     } else {
       showErrorToast(error, retrySubmit);

@@ -1,4 +1,10 @@
-import { apiPath, type HttpClient, type OperationContext } from '../../../shared/api';
+import {
+  apiPath,
+  isResultOfAttempt,
+  type HttpClient,
+  type OperationContext,
+  type RetriableWrite,
+} from '../../../shared/api';
 import { FIELD } from '../model/fieldNames';
 import { quoteWiqlString } from '../model/wiql';
 import type { FieldChanges, WorkItem, WorkItemDetail } from '../model/workItem';
@@ -11,23 +17,14 @@ import {
   WRITE_OPTIONS,
 } from './workItemWrites';
 
-export interface NewWorkItem {
+export interface NewWorkItem extends RetriableWrite {
   project: string;
   type: string;
   fields: FieldChanges;
   parentId?: number;
-  /** When earlier requests to create this item were sent, in epoch milliseconds. */
-  attemptTimes?: number[];
 }
 
 const PARENT_LINK = 'System.LinkTypes.Hierarchy-Reverse';
-const MAX_CLOCK_SKEW_MS = 5000;
-const MAX_CREATE_DURATION_MS = 120_000;
-
-function isResultOfAttempt({ fields }: WorkItem, attemptTime: number): boolean {
-  const delayMs = Date.parse(fields[FIELD.createdDate] as string) - attemptTime;
-  return delayMs > -MAX_CLOCK_SKEW_MS && delayMs < MAX_CREATE_DURATION_MS;
-}
 
 /** Returns the item that an earlier attempt created although its response never arrived. */
 async function findCreatedItem(
@@ -45,7 +42,9 @@ async function findCreatedItem(
   const ids = await fetchWorkItemIds(client, { project, wiql, top: 1 });
   const items = await fetchWorkItems(client, { project, ids, extraFields: [FIELD.createdDate] });
   return items.find(
-    item => item.parentId === parentId && attemptTimes.some(time => isResultOfAttempt(item, time)),
+    item =>
+      item.parentId === parentId &&
+      isResultOfAttempt(item.fields[FIELD.createdDate] as string, attemptTimes),
   );
 }
 

@@ -7,6 +7,7 @@ import { ConfirmSheet, Icon, SelectField, TextField } from '../../../../shared/u
 import { BranchSheet } from '../../../repos';
 import { useGetPipelineSourceQuery } from '../../api/pipelinesApi';
 import { useQueueRunMutation } from '../../api/runActionsApi';
+import { useAttemptRecorder } from '../../hooks/useAttemptRecorder';
 import type { PipelineReference } from '../../model/pipeline';
 import { getRunReference } from '../../model/run';
 import { formatSourceBranch, parseSourceBranch } from '../../model/sourceBranch';
@@ -23,6 +24,7 @@ export function QueueRunSheet({ pipeline, pipelineName, onClose }: QueueRunSheet
   const navigation = useStackNavigation();
   const branchSheet = useDisclosure();
   const [queueRun] = useQueueRunMutation();
+  const recordAttempt = useAttemptRecorder();
   const [chosenBranch, setChosenBranch] = useState<string>();
   const sourceQuery = useGetPipelineSourceQuery(pipeline);
   const { repository, defaultBranch = '' } = sourceQuery.currentData ?? {};
@@ -37,6 +39,7 @@ export function QueueRunSheet({ pipeline, pipelineName, onClose }: QueueRunSheet
       onConfirm={() =>
         queueRun({
           ...pipeline,
+          ...recordAttempt(),
           sourceBranch: parseSourceBranch(chosenBranch ?? defaultBranch),
         }).unwrap()
       }

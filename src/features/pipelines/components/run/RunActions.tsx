@@ -10,6 +10,7 @@ import {
   useQueueRerunMutation,
   useRetryFailedJobsMutation,
 } from '../../api/runActionsApi';
+import { useAttemptRecorder } from '../../hooks/useAttemptRecorder';
 import { getRunReference, type Run, type RunAction } from '../../model/run';
 import { formatSourceBranch, getPullRequestId } from '../../model/sourceBranch';
 
@@ -31,6 +32,7 @@ export function RunActionSheet({ run, action, onClose }: RunActionSheetProps) {
   const [cancelRun] = useCancelRunMutation();
   const [queueRerun] = useQueueRerunMutation();
   const [retryFailedJobs] = useRetryFailedJobsMutation();
+  const recordAttempt = useAttemptRecorder();
   const reference = getRunReference(run);
   const branch = formatSourceBranch(run.sourceBranch);
   const sheetProps = {
@@ -68,7 +70,7 @@ export function RunActionSheet({ run, action, onClose }: RunActionSheetProps) {
               : 'actions.rerun.message',
             { branch },
           )}
-          onConfirm={() => queueRerun(reference).unwrap()}
+          onConfirm={() => queueRerun({ ...reference, ...recordAttempt() }).unwrap()}
           onConfirmed={newRun => navigation.replace('RunDetail', getRunReference(newRun))}
         />
       );

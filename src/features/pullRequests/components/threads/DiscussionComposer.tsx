@@ -9,7 +9,7 @@ export function DiscussionComposer({ pullRequestKey: key }: { pullRequestKey: Pu
     <CommentComposer
       project={key.project}
       draftKey={`pullRequests/${key.pullRequestId}/comment`}
-      onSubmit={content => createThread({ key, content }).unwrap()}
+      onSubmit={(content, attemptTimes) => createThread({ key, content, attemptTimes }).unwrap()}
     />
   );
 }

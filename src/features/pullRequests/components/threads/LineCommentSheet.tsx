@@ -27,7 +27,9 @@ export function LineCommentSheet({ pullRequestKey: key, anchor, onClose }: LineC
       title={t(`threads.commentOnLine.${side}`, { line })}
       project={key.project}
       draftKey={`pullRequests/${key.pullRequestId}/line/${side}/${line}${anchor.filePath}`}
-      onSubmit={content => createThread({ key, content, anchor }).unwrap()}
+      onSubmit={(content, attemptTimes) =>
+        createThread({ key, content, anchor, attemptTimes }).unwrap()
+      }
       onClose={onClose}
     >
       {quote !== '' && (

@@ -17,7 +17,9 @@ export function ReplySheet({ controls }: { controls: ThreadControls }) {
       title={t('threads.replyTo', { name: thread.comments.at(-1)?.author.displayName })}
       project={key.project}
       draftKey={`pullRequests/${key.pullRequestId}/reply/${thread.id}`}
-      onSubmit={content => saveComment({ key, threadId: thread.id, content }).unwrap()}
+      onSubmit={(content, attemptTimes) =>
+        saveComment({ key, threadId: thread.id, content, attemptTimes }).unwrap()
+      }
       onClose={() => setReplyThread(undefined)}
     />
   );
