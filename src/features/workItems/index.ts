@@ -1,4 +1,5 @@
 export { PROCESS_QUERY_OPTIONS, processApi, useListWorkItemTypesQuery } from './api/processApi';
+export { WORK_ITEM_LIST_TAG } from './api/tags';
 export { fetchWorkItemIds, fetchWorkItems } from './api/workItemRequests';
 export { useUpdateWorkItemMutation, workItemsApi } from './api/workItemsApi';
 export { StateDot, StateLabel } from './components/StateLabel';

@@ -1,5 +1,5 @@
 import { createQueryFn, syncListCache } from '../../../shared/api';
-import { workItemsApi } from '../../workItems';
+import { WORK_ITEM_LIST_TAG, workItemsApi } from '../../workItems';
 import { truncateBoard, type Board } from '../model/board';
 import { fetchBoard, type BoardRequest } from './boardRequests';
 
@@ -16,7 +16,7 @@ export const { useGetBoardQuery } = workItemsApi.injectEndpoints({
         }));
         return syncListCache(request, { ...lifecycle, queryFulfilled });
       },
-      providesTags: ['WorkItemList'],
+      providesTags: [WORK_ITEM_LIST_TAG],
     }),
   }),
 });

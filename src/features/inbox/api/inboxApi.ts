@@ -1,6 +1,7 @@
 import { baseApi, createQueryFn, syncListCache } from '../../../shared/api';
 import { APPROVAL_LIST_TAG, RUN_LIST_TAG } from '../../pipelines';
 import { PULL_REQUEST_LIST_TAG } from '../../pullRequests';
+import { WORK_ITEM_LIST_TAG } from '../../workItems';
 import type { SectionContent, SectionName } from '../model/inboxEntry';
 import { fetchApprovalSection, fetchFailedRunSection } from './pipelineSections';
 import { fetchOwnPullRequestSection, fetchReviewSection } from './pullRequestSections';
@@ -17,8 +18,8 @@ const SECTION_SOURCES = {
   reviews: { fetchContent: fetchReviewSection, tag: PULL_REQUEST_LIST_TAG },
   ownPullRequests: { fetchContent: fetchOwnPullRequestSection, tag: PULL_REQUEST_LIST_TAG },
   failedRuns: { fetchContent: fetchFailedRunSection, tag: RUN_LIST_TAG },
-  mentions: { fetchContent: fetchMentionSection, tag: 'WorkItemList' },
-  assigned: { fetchContent: fetchAssignedSection, tag: 'WorkItemList' },
+  mentions: { fetchContent: fetchMentionSection, tag: WORK_ITEM_LIST_TAG },
+  assigned: { fetchContent: fetchAssignedSection, tag: WORK_ITEM_LIST_TAG },
 } as const;
 
 export const inboxApi = baseApi

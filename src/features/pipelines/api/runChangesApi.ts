@@ -6,7 +6,7 @@ import {
   type IdentityResponse,
 } from '../../../shared/api';
 import type { Commit } from '../../repos';
-import { fetchWorkItems, type WorkItem } from '../../workItems';
+import { fetchWorkItems, WORK_ITEM_LIST_TAG, type WorkItem } from '../../workItems';
 import type { RunReference } from '../model/run';
 import { provideRunTag, taggedApi } from './tags';
 
@@ -56,7 +56,7 @@ async function fetchRunWorkItems(
 }
 
 export const { useListRunCommitsQuery, useListRunWorkItemsQuery } = taggedApi
-  .enhanceEndpoints({ addTagTypes: ['WorkItemList'] })
+  .enhanceEndpoints({ addTagTypes: [WORK_ITEM_LIST_TAG] })
   .injectEndpoints({
     endpoints: build => ({
       listRunCommits: build.query<RunCommit[], RunReference>({
@@ -65,7 +65,10 @@ export const { useListRunCommitsQuery, useListRunWorkItemsQuery } = taggedApi
       }),
       listRunWorkItems: build.query<WorkItem[], RunReference>({
         queryFn: createQueryFn(fetchRunWorkItems),
-        providesTags: (_result, _error, { runId }) => [{ type: 'Run', id: runId }, 'WorkItemList'],
+        providesTags: (_result, _error, { runId }) => [
+          { type: 'Run', id: runId },
+          WORK_ITEM_LIST_TAG,
+        ],
       }),
     }),
   });

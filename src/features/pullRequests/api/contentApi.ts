@@ -14,7 +14,7 @@ import {
   type CommitResponse,
   type FileChange,
 } from '../../repos';
-import { fetchWorkItems, type WorkItem } from '../../workItems';
+import { fetchWorkItems, WORK_ITEM_LIST_TAG, type WorkItem } from '../../workItems';
 import { MERGE_BASE, type Comparison } from '../model/iteration';
 import type { PullRequestKey } from '../model/pullRequest';
 import { getPullRequestPath } from './pullRequestPath';
@@ -80,7 +80,7 @@ export const {
   useListPullRequestChangesQuery,
   useListPullRequestCommitsInfiniteQuery,
   useListPullRequestWorkItemsQuery,
-} = taggedApi.enhanceEndpoints({ addTagTypes: ['WorkItemList'] }).injectEndpoints({
+} = taggedApi.enhanceEndpoints({ addTagTypes: [WORK_ITEM_LIST_TAG] }).injectEndpoints({
   endpoints: build => ({
     listPullRequestChanges: build.query<PullRequestChange[], ChangesQuery>({
       queryFn: createQueryFn(fetchChanges),
@@ -96,7 +96,7 @@ export const {
     }),
     listPullRequestWorkItems: build.query<WorkItem[], PullRequestKey>({
       queryFn: createQueryFn(fetchLinkedWorkItems),
-      providesTags: ['WorkItemList'],
+      providesTags: [WORK_ITEM_LIST_TAG],
     }),
   }),
 });

@@ -1,5 +1,5 @@
 import { createQueryFn, syncListCache } from '../../../shared/api';
-import { workItemsApi } from '../../workItems';
+import { WORK_ITEM_LIST_TAG, workItemsApi } from '../../workItems';
 import type { DayTotals } from '../model/burndown';
 import type { Iteration, Sprint } from '../model/sprint';
 import type { SprintCapacity, StandUpHistory } from '../model/standUp';
@@ -45,7 +45,7 @@ export const {
     getSprintItems: build.query<SprintItems, Sprint>({
       queryFn: createQueryFn(fetchSprintItems),
       onQueryStarted: syncListCache,
-      providesTags: ['WorkItemList'],
+      providesTags: [WORK_ITEM_LIST_TAG],
     }),
     getSprintCapacity: build.query<SprintCapacity, IterationRef>({
       queryFn: createQueryFn(fetchSprintCapacity),

@@ -3,6 +3,7 @@ import { toApiError, useApiDispatch } from '../../../shared/api';
 import { createTaskQueue, type EnqueueTask } from '../../../shared/utils/createTaskQueue';
 import {
   useUpdateWorkItemMutation,
+  WORK_ITEM_LIST_TAG,
   workItemsApi,
   type FieldChanges,
   type WorkItem,
@@ -30,7 +31,7 @@ export function useWorkItemSaves(listedItems: WorkItem[]) {
 
   function reloadAfterConflict(error: unknown): never {
     if (toApiError(error).kind === 'conflict') {
-      dispatch(workItemsApi.util.invalidateTags(['WorkItemList']));
+      dispatch(workItemsApi.util.invalidateTags([WORK_ITEM_LIST_TAG]));
     }
     throw error;
   }

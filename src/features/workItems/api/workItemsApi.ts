@@ -1,6 +1,4 @@
-import type { TagDescription } from '@reduxjs/toolkit/query/react';
 import {
-  baseApi,
   createQueryFn,
   invalidateOnSuccess,
   type HttpClient,
@@ -8,25 +6,21 @@ import {
 } from '../../../shared/api';
 import type { WorkItemDetail } from '../model/workItem';
 import { createWorkItem, type NewWorkItem } from './createWorkItem';
+import { getTag, taggedApi, WORK_ITEM_LIST_TAG } from './tags';
 import { updateWorkItem } from './updateWorkItem';
 import { fetchWorkItem, type WorkItemRef } from './workItemRequests';
 import type { WorkItemUpdate } from './workItemWrites';
 
-type WorkItemTag = TagDescription<'WorkItem' | 'WorkItemList'>;
-
-/** Every query that lists work items provides `WorkItemList`, and so reloads after any save. */
-export const workItemsApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['WorkItem', 'WorkItemList'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      getWorkItem: build.query<WorkItemDetail, WorkItemRef>({
-        queryFn: createQueryFn(fetchWorkItem),
-        // One entry per item, whether a caller has its project's name or GUID.
-        serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,
-        providesTags: (_result, _error, { workItemId }) => [{ type: 'WorkItem', id: workItemId }],
-      }),
+export const workItemsApi = taggedApi.injectEndpoints({
+  endpoints: build => ({
+    getWorkItem: build.query<WorkItemDetail, WorkItemRef>({
+      queryFn: createQueryFn(fetchWorkItem),
+      // One entry per item, whether a caller has its project's name or GUID.
+      serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,
+      providesTags: (_result, _error, { workItemId }) => [getTag('WorkItem', { workItemId })],
     }),
-  });
+  }),
+});
 
 /** Returns a `queryFn` that also shows the saved item at once, with what the rules changed. */
 export function createSaveFn<Argument>(
@@ -53,16 +47,18 @@ export const { useGetWorkItemQuery, useCreateWorkItemMutation, useUpdateWorkItem
     endpoints: build => ({
       createWorkItem: build.mutation<WorkItemDetail, NewWorkItem>({
         queryFn: createSaveFn(createWorkItem),
-        invalidatesTags: invalidateOnSuccess(({ parentId }): WorkItemTag[] =>
-          parentId ? ['WorkItemList', { type: 'WorkItem', id: parentId }] : ['WorkItemList'],
+        invalidatesTags: invalidateOnSuccess(({ parentId }) =>
+          parentId
+            ? [WORK_ITEM_LIST_TAG, getTag('WorkItem', { workItemId: parentId })]
+            : [WORK_ITEM_LIST_TAG],
         ),
       }),
       updateWorkItem: build.mutation<WorkItemDetail, WorkItemUpdate>({
         queryFn: createSaveFn(updateWorkItem),
         // A link operation also changes the item at the other end.
-        invalidatesTags: invalidateOnSuccess(({ workItemId, operations }): WorkItemTag[] => [
-          'WorkItemList',
-          operations ? 'WorkItem' : { type: 'WorkItem', id: workItemId },
+        invalidatesTags: invalidateOnSuccess(({ workItemId, operations }) => [
+          WORK_ITEM_LIST_TAG,
+          operations ? ('WorkItem' as const) : getTag('WorkItem', { workItemId }),
         ]),
       }),
     }),

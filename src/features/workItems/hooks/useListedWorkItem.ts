@@ -1,4 +1,5 @@
 import { useStore } from 'react-redux';
+import { WORK_ITEM_LIST_TAG } from '../api/tags';
 import { workItemsApi } from '../api/workItemsApi';
 import type { WorkItem } from '../model/workItem';
 
@@ -29,7 +30,7 @@ function findWorkItem(value: unknown, workItemId: number): WorkItem | undefined 
 
 function selectListedWorkItem({ api }: ApiState, workItemId: number): WorkItem | undefined {
   return workItemsApi.util
-    .selectInvalidatedBy({ api }, ['WorkItemList'])
+    .selectInvalidatedBy({ api }, [WORK_ITEM_LIST_TAG])
     .flatMap(
       ({ queryCacheKey }) => findWorkItem(api.queries[queryCacheKey]?.data, workItemId) ?? [],
     )

@@ -7,6 +7,7 @@ import {
   type OperationContext,
 } from '../../../../shared/api';
 import type { PickedFile } from '../../../../shared/services';
+import { WORK_ITEM_LIST_TAG } from '../../api/tags';
 import { fetchWorkItem, type WorkItemRef } from '../../api/workItemRequests';
 import { createSaveFn, workItemsApi } from '../../api/workItemsApi';
 import { patchWorkItem } from '../../api/workItemWrites';
@@ -78,7 +79,7 @@ export const { useAttachFileMutation } = workItemsApi.injectEndpoints({
   endpoints: build => ({
     attachFile: build.mutation<WorkItemDetail, AttachFileArgument>({
       queryFn: createSaveFn(attachFile),
-      invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const]),
+      invalidatesTags: invalidateOnSuccess(() => [WORK_ITEM_LIST_TAG]),
     }),
   }),
 });

@@ -5,8 +5,8 @@ import {
   type HttpClient,
   type Page,
 } from '../../../../shared/api';
+import { getTag, taggedApi, WORK_ITEM_LIST_TAG } from '../../api/tags';
 import type { WorkItemRef } from '../../api/workItemRequests';
-import { workItemsApi } from '../../api/workItemsApi';
 import {
   deleteComment,
   fetchComments,
@@ -17,25 +17,23 @@ import {
   type WorkItemComment,
 } from './commentRequests';
 
-const commentsApi = workItemsApi
-  .enhanceEndpoints({ addTagTypes: ['WorkItemComments'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      listWorkItemComments: build.infiniteQuery<
-        Page<WorkItemComment, string>,
-        WorkItemRef,
-        string | null
-      >({
-        infiniteQueryOptions: createPagingOptions<string | null>(null),
-        queryFn: createQueryFn(fetchComments),
-        // One entry per item, whether a caller has its project's name or GUID.
-        serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,
-        providesTags: (_result, _error, { workItemId }) => [
-          { type: 'WorkItemComments', id: workItemId },
-        ],
-      }),
+const commentsApi = taggedApi.injectEndpoints({
+  endpoints: build => ({
+    listWorkItemComments: build.infiniteQuery<
+      Page<WorkItemComment, string>,
+      WorkItemRef,
+      string | null
+    >({
+      infiniteQueryOptions: createPagingOptions<string | null>(null),
+      queryFn: createQueryFn(fetchComments),
+      // One entry per item, whether a caller has its project's name or GUID.
+      serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,
+      providesTags: (_result, _error, { workItemId }) => [
+        getTag('WorkItemComments', { workItemId }),
+      ],
     }),
-  });
+  }),
+});
 
 /** Defines a mutation whose result shows at once: `applyResult` writes it into the loaded pages. */
 function defineCommentWrite<Result, Argument extends WorkItemRef>(
@@ -54,9 +52,9 @@ function defineCommentWrite<Result, Argument extends WorkItemRef>(
     }),
     // A comment increments the item's `rev`, which the response omits.
     invalidatesTags: invalidateOnSuccess(({ workItemId }: Argument) => [
-      'WorkItemList' as const,
-      { type: 'WorkItem' as const, id: workItemId },
-      { type: 'WorkItemComments' as const, id: workItemId },
+      WORK_ITEM_LIST_TAG,
+      getTag('WorkItem', { workItemId }),
+      getTag('WorkItemComments', { workItemId }),
     ]),
   };
 }

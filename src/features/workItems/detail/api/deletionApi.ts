@@ -4,6 +4,7 @@ import {
   invalidateOnSuccess,
   type HttpClient,
 } from '../../../../shared/api';
+import { WORK_ITEM_LIST_TAG } from '../../api/tags';
 import { getWorkItemPath, type WorkItemRef } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
 
@@ -30,15 +31,15 @@ export const { useDeleteWorkItemMutation, useDeleteTestCaseMutation, useRestoreW
     endpoints: build => ({
       deleteWorkItem: build.mutation<null, WorkItemRef>({
         queryFn: createQueryFn(deleteWorkItem),
-        invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const]),
+        invalidatesTags: invalidateOnSuccess(() => [WORK_ITEM_LIST_TAG]),
       }),
       deleteTestCase: build.mutation<null, WorkItemRef>({
         queryFn: createQueryFn(deleteTestCase),
-        invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const]),
+        invalidatesTags: invalidateOnSuccess(() => [WORK_ITEM_LIST_TAG]),
       }),
       restoreWorkItem: build.mutation<null, WorkItemRef>({
         queryFn: createQueryFn(restoreWorkItem),
-        invalidatesTags: invalidateOnSuccess(() => ['WorkItemList' as const, 'WorkItem' as const]),
+        invalidatesTags: invalidateOnSuccess(() => [WORK_ITEM_LIST_TAG, 'WorkItem' as const]),
       }),
     }),
   });

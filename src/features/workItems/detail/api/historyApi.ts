@@ -1,4 +1,5 @@
 import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
+import { getTag } from '../../api/tags';
 import type { WorkItemRef } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
 import type { HistoryEntry } from '../model/history';
@@ -25,7 +26,7 @@ export const { useListWorkItemHistoryQuery } = workItemsApi.injectEndpoints({
   endpoints: build => ({
     listWorkItemHistory: build.query<HistoryEntry[], WorkItemRef>({
       queryFn: createQueryFn(fetchHistory),
-      providesTags: (_result, _error, { workItemId }) => [{ type: 'WorkItem', id: workItemId }],
+      providesTags: (_result, _error, { workItemId }) => [getTag('WorkItem', { workItemId })],
     }),
   }),
 });

@@ -1,4 +1,5 @@
 import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
+import { WORK_ITEM_LIST_TAG } from '../../api/tags';
 import { fetchWorkItems } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
 import type { WorkItem } from '../../model/workItem';
@@ -30,7 +31,7 @@ export const { useListLinkedWorkItemsQuery, useGetArtifactTitleQuery } =
     endpoints: build => ({
       listLinkedWorkItems: build.query<WorkItem[], { ids: number[] }>({
         queryFn: createQueryFn(fetchWorkItems),
-        providesTags: ['WorkItemList'],
+        providesTags: [WORK_ITEM_LIST_TAG],
       }),
       getArtifactTitle: build.query<string | null, ArtifactLink>({
         queryFn: createQueryFn(fetchArtifactTitle),

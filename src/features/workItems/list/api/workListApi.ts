@@ -1,4 +1,5 @@
 import { createPagingOptions, createQueryFn, syncListCache } from '../../../../shared/api';
+import { WORK_ITEM_LIST_TAG } from '../../api/tags';
 import { workItemsApi } from '../../api/workItemsApi';
 import type { SavedQuery } from '../model/filters';
 import { fetchSavedQueries } from './savedQueries';
@@ -12,7 +13,7 @@ export const { useListWorkItemsInfiniteQuery, useListSavedQueriesQuery } =
         queryFn: createQueryFn(fetchWorkListPage),
         onQueryStarted: (argument, lifecycle) =>
           argument.searchText ? undefined : syncListCache(argument, lifecycle),
-        providesTags: ['WorkItemList'],
+        providesTags: [WORK_ITEM_LIST_TAG],
       }),
       listSavedQueries: build.query<SavedQuery[], string>({
         queryFn: createQueryFn(fetchSavedQueries),
