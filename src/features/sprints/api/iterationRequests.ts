@@ -8,9 +8,9 @@ import {
 import { parseCalendarDay, type DayRange } from '../model/calendar';
 import { sortIterations, type Iteration, type TimeFrame } from '../model/sprint';
 import type { MemberCapacity, SprintCapacity } from '../model/standUp';
-import type { TeamRef } from '../model/team';
+import type { TeamReference } from '../model/team';
 
-export interface IterationRef extends TeamRef {
+export interface IterationReference extends TeamReference {
   iterationId: string;
 }
 
@@ -54,7 +54,7 @@ function mapMemberCapacity(response: MemberCapacityResponse): MemberCapacity {
 
 export async function fetchIterations(
   client: HttpClient,
-  { project, teamId }: TeamRef,
+  { project, teamId }: TeamReference,
 ): Promise<Iteration[]> {
   const iterations = await client.getList<IterationResponse>(
     apiPath`/${project}/${teamId}/_apis/work/teamsettings/iterations`,
@@ -64,7 +64,7 @@ export async function fetchIterations(
 
 export async function fetchSprintCapacity(
   client: HttpClient,
-  { project, teamId, iterationId }: IterationRef,
+  { project, teamId, iterationId }: IterationReference,
 ): Promise<SprintCapacity> {
   const [{ teamMembers = [] }, { daysOff = [] }] = await Promise.all([
     client.get<{ teamMembers?: MemberCapacityResponse[] }>(

@@ -3,8 +3,8 @@ import { WORK_ITEM_LIST_TAG, workItemsApi } from '../../workItems';
 import type { DayTotals } from '../model/burndown';
 import type { Iteration, Sprint } from '../model/sprint';
 import type { SprintCapacity, StandUpHistory } from '../model/standUp';
-import type { Team, TeamRef, TeamSettings } from '../model/team';
-import { fetchIterations, fetchSprintCapacity, type IterationRef } from './iterationRequests';
+import type { Team, TeamReference, TeamSettings } from '../model/team';
+import { fetchIterations, fetchSprintCapacity, type IterationReference } from './iterationRequests';
 import {
   fetchBurndownHistory,
   fetchSprintItems,
@@ -34,11 +34,11 @@ export const {
       queryFn: createQueryFn(fetchTeams),
       onQueryStarted: syncListCache,
     }),
-    getTeamSettings: build.query<TeamSettings, TeamRef>({
+    getTeamSettings: build.query<TeamSettings, TeamReference>({
       queryFn: createQueryFn(fetchTeamSettings),
       onQueryStarted: syncListCache,
     }),
-    listTeamIterations: build.query<Iteration[], TeamRef>({
+    listTeamIterations: build.query<Iteration[], TeamReference>({
       queryFn: createQueryFn(fetchIterations),
       onQueryStarted: syncListCache,
     }),
@@ -47,7 +47,7 @@ export const {
       onQueryStarted: syncListCache,
       providesTags: [WORK_ITEM_LIST_TAG],
     }),
-    getSprintCapacity: build.query<SprintCapacity, IterationRef>({
+    getSprintCapacity: build.query<SprintCapacity, IterationReference>({
       queryFn: createQueryFn(fetchSprintCapacity),
       onQueryStarted: syncListCache,
     }),

@@ -1,5 +1,5 @@
 import type { StateCategory } from '../../workItems';
-import type { BacklogLevel, TeamRef, TeamSettings } from '../model/team';
+import type { BacklogLevel, TeamReference, TeamSettings } from '../model/team';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const BUG_TYPE = 'Bug';
@@ -79,7 +79,7 @@ function mapBacklogTypes({ settings, backlogs }: TeamResponses) {
   };
 }
 
-export function mapTeamSettings(team: TeamRef, responses: TeamResponses): TeamSettings {
+export function mapTeamSettings(team: TeamReference, responses: TeamResponses): TeamSettings {
   const { settings, fieldValues, backlogs } = responses;
   const backlogIterationPath = mapIterationPath(team.project, settings.backlogIteration);
   const defaultIterationPath = mapIterationPath(team.project, settings.defaultIteration);

@@ -1,6 +1,6 @@
 import { apiPath, type HttpClient } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
-import type { Team, TeamRef, TeamSettings } from '../model/team';
+import type { Team, TeamReference, TeamSettings } from '../model/team';
 import {
   mapTeamSettings,
   type BacklogConfigurationResponse,
@@ -34,7 +34,10 @@ export async function fetchTeams(client: HttpClient, project: string): Promise<T
     .sort((left, right) => compareText(left.name, right.name));
 }
 
-export async function fetchTeamSettings(client: HttpClient, team: TeamRef): Promise<TeamSettings> {
+export async function fetchTeamSettings(
+  client: HttpClient,
+  team: TeamReference,
+): Promise<TeamSettings> {
   const { project, teamId } = team;
   const [settings, fieldValues, backlogs] = await Promise.all([
     client.get<TeamSettingsResponse>(apiPath`/${project}/${teamId}/_apis/work/teamsettings`),

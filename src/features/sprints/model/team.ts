@@ -6,7 +6,7 @@ export interface Team {
   isDefault: boolean;
 }
 
-export interface TeamRef {
+export interface TeamReference {
   project: string;
   teamId: string;
 }
@@ -19,7 +19,7 @@ export interface BacklogLevel {
 }
 
 /** The settings that decide which work items belong to a team, and how they are ordered. */
-export interface TeamSettings extends TeamRef {
+export interface TeamSettings extends TeamReference {
   /** Empty until the team has been set up. */
   areas: { path: string; includesChildren: boolean }[];
   defaultAreaPath: string;

@@ -6,8 +6,8 @@ import {
   fetchTypeFields,
   fetchTypes,
   type PathNode,
-  type PathTreeRef,
-  type TypeRef,
+  type PathTreeReference,
+  type TypeReference,
 } from './processRequests';
 
 const PROCESS_STALE_AFTER_SECONDS = 3600;
@@ -25,11 +25,11 @@ export const processApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(fetchFieldDefinitions),
       onQueryStarted: syncListCache,
     }),
-    listTypeFields: build.query<TypeField[], TypeRef>({
+    listTypeFields: build.query<TypeField[], TypeReference>({
       queryFn: createQueryFn(fetchTypeFields),
       onQueryStarted: syncListCache,
     }),
-    listPaths: build.query<PathNode[], PathTreeRef>({
+    listPaths: build.query<PathNode[], PathTreeReference>({
       queryFn: createQueryFn(fetchPaths),
       onQueryStarted: syncListCache,
     }),

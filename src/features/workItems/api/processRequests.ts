@@ -57,12 +57,12 @@ export interface PathNode {
   finishDay?: string;
 }
 
-export interface TypeRef {
+export interface TypeReference {
   project: string;
   type: string;
 }
 
-export interface PathTreeRef {
+export interface PathTreeReference {
   project: string;
   kind: 'areas' | 'iterations';
 }
@@ -149,7 +149,7 @@ export async function fetchFieldDefinitions(
 
 export async function fetchTypeFields(
   client: HttpClient,
-  { project, type }: TypeRef,
+  { project, type }: TypeReference,
 ): Promise<TypeField[]> {
   const fields = await client.getList<TypeFieldResponse>(
     apiPath`/${project}/_apis/wit/workitemtypes/${type}/fields`,
@@ -166,7 +166,7 @@ export async function fetchTypeFields(
 
 export async function fetchPaths(
   client: HttpClient,
-  { project, kind }: PathTreeRef,
+  { project, kind }: PathTreeReference,
 ): Promise<PathNode[]> {
   const root = await client.get<NodeResponse>(
     apiPath`/${project}/_apis/wit/classificationnodes/${kind}`,

@@ -9,7 +9,7 @@ import {
 
 const MAX_BATCH_SIZE = 200;
 
-export interface WorkItemRef {
+export interface WorkItemReference {
   /** The project's name or GUID. */
   project: string;
   workItemId: number;
@@ -33,13 +33,16 @@ interface BatchRequest {
   asOf?: string;
 }
 
-export function getWorkItemPath({ project, workItemId }: WorkItemRef): ApiPath {
+export function getWorkItemPath({ project, workItemId }: WorkItemReference): ApiPath {
   return apiPath`/${project}/_apis/wit/workitems/${workItemId}`;
 }
 
-export async function fetchWorkItem(client: HttpClient, ref: WorkItemRef): Promise<WorkItemDetail> {
+export async function fetchWorkItem(
+  client: HttpClient,
+  reference: WorkItemReference,
+): Promise<WorkItemDetail> {
   const options = { params: { $expand: 'all' } };
-  return mapWorkItemDetail(await client.get<WorkItemResponse>(getWorkItemPath(ref), options));
+  return mapWorkItemDetail(await client.get<WorkItemResponse>(getWorkItemPath(reference), options));
 }
 
 export async function fetchWorkItemIds(

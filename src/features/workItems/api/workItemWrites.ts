@@ -2,7 +2,7 @@ import { apiPath, getWebUrl, type HttpClient } from '../../../shared/api';
 import { FIELD } from '../model/fieldNames';
 import type { FieldChanges, WorkItemDetail } from '../model/workItem';
 import { mapWorkItemDetail, type WorkItemResponse } from './workItemMappers';
-import { getWorkItemPath, type WorkItemRef } from './workItemRequests';
+import { getWorkItemPath, type WorkItemReference } from './workItemRequests';
 
 export interface PatchOperation {
   op: 'add' | 'replace' | 'remove' | 'test';
@@ -10,7 +10,7 @@ export interface PatchOperation {
   value?: unknown;
 }
 
-export interface WorkItemUpdate extends WorkItemRef {
+export interface WorkItemUpdate extends WorkItemReference {
   /** The revision that the user saw. When set, any later revision makes the update a conflict. */
   rev?: number;
   fields?: FieldChanges;
@@ -50,11 +50,11 @@ export function createLinkOperation(
 
 export async function patchWorkItem(
   client: HttpClient,
-  { rev, fields = {}, operations = [], ...ref }: WorkItemUpdate,
+  { rev, fields = {}, operations = [], ...reference }: WorkItemUpdate,
 ): Promise<WorkItemDetail> {
   const revisionTests = rev === undefined ? [] : [{ op: 'test', path: '/rev', value: rev }];
   const response = await client.patch<WorkItemResponse>(
-    getWorkItemPath(ref),
+    getWorkItemPath(reference),
     [...revisionTests, ...toFieldOperations(fields, 'replace'), ...operations],
     WRITE_OPTIONS,
   );

@@ -8,12 +8,12 @@ import type { WorkItemDetail } from '../model/workItem';
 import { createWorkItem, type NewWorkItem } from './createWorkItem';
 import { getTag, taggedApi, WORK_ITEM_LIST_TAG } from './tags';
 import { updateWorkItem } from './updateWorkItem';
-import { fetchWorkItem, type WorkItemRef } from './workItemRequests';
+import { fetchWorkItem, type WorkItemReference } from './workItemRequests';
 import type { WorkItemUpdate } from './workItemWrites';
 
 export const workItemsApi = taggedApi.injectEndpoints({
   endpoints: build => ({
-    getWorkItem: build.query<WorkItemDetail, WorkItemRef>({
+    getWorkItem: build.query<WorkItemDetail, WorkItemReference>({
       queryFn: createQueryFn(fetchWorkItem),
       // One entry per item, whether a caller has its project's name or GUID.
       serializeQueryArgs: ({ queryArgs }) => queryArgs.workItemId,

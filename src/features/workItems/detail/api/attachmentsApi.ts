@@ -8,7 +8,7 @@ import {
 } from '../../../../shared/api';
 import type { PickedFile } from '../../../../shared/services';
 import { WORK_ITEM_LIST_TAG } from '../../api/tags';
-import { fetchWorkItem, type WorkItemRef } from '../../api/workItemRequests';
+import { fetchWorkItem, type WorkItemReference } from '../../api/workItemRequests';
 import { createSaveFn, workItemsApi } from '../../api/workItemsApi';
 import { patchWorkItem } from '../../api/workItemWrites';
 import type { WorkItemDetail } from '../../model/workItem';
@@ -20,7 +20,7 @@ export interface StoredFile {
   url: string;
 }
 
-interface AttachFileArgument extends WorkItemRef {
+interface AttachFileArgument extends WorkItemReference {
   file: PickedFile;
   /** The result of an earlier attempt's upload. With it, the upload is skipped. */
   storedFile?: StoredFile;
@@ -49,7 +49,11 @@ async function uploadFile(
   return { id: body.id.toLowerCase(), url: body.url };
 }
 
-function linkFile(client: HttpClient, { project, workItemId }: WorkItemRef, { url }: StoredFile) {
+function linkFile(
+  client: HttpClient,
+  { project, workItemId }: WorkItemReference,
+  { url }: StoredFile,
+) {
   const value = { rel: ATTACHMENT_RELATION, url };
   return patchWorkItem(client, {
     project,

@@ -7,7 +7,7 @@ import {
   type IdentityResponse,
   type Page,
 } from '../../../../shared/api';
-import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemReference } from '../../api/workItemRequests';
 
 export interface WorkItemComment {
   id: number;
@@ -20,7 +20,7 @@ export interface WorkItemComment {
   markdown?: string;
 }
 
-export interface CommentRef extends WorkItemRef {
+export interface CommentReference extends WorkItemReference {
   commentId: number;
 }
 
@@ -61,18 +61,18 @@ function mapComment(response: CommentResponse): WorkItemComment {
   };
 }
 
-function getCommentsPath({ project, workItemId }: WorkItemRef) {
+function getCommentsPath({ project, workItemId }: WorkItemReference) {
   return apiPath`/${project}/_apis/wit/workItems/${workItemId}/comments`;
 }
 
-function getCommentPath({ project, workItemId, commentId }: CommentRef) {
+function getCommentPath({ project, workItemId, commentId }: CommentReference) {
   return apiPath`/${project}/_apis/wit/workItems/${workItemId}/comments/${commentId}`;
 }
 
 /** Returns one page of comments, newest first. */
 export async function fetchComments(
   client: HttpClient,
-  { queryArg, pageParam }: { queryArg: WorkItemRef; pageParam: string | null },
+  { queryArg, pageParam }: { queryArg: WorkItemReference; pageParam: string | null },
 ): Promise<Page<WorkItemComment, string>> {
   const response = await client.get<CommentListResponse>(getCommentsPath(queryArg), {
     params: {
@@ -89,17 +89,17 @@ export async function fetchComments(
   };
 }
 
-export async function postComment(client: HttpClient, comment: WorkItemRef & CommentText) {
+export async function postComment(client: HttpClient, comment: WorkItemReference & CommentText) {
   const body = { text: comment.markdown };
   return mapComment(await client.post(getCommentsPath(comment), body, WRITE_OPTIONS));
 }
 
-export async function patchComment(client: HttpClient, comment: CommentRef & CommentText) {
+export async function patchComment(client: HttpClient, comment: CommentReference & CommentText) {
   const body = { text: comment.markdown };
   return mapComment(await client.patch(getCommentPath(comment), body, WRITE_OPTIONS));
 }
 
-export async function deleteComment(client: HttpClient, comment: CommentRef): Promise<null> {
+export async function deleteComment(client: HttpClient, comment: CommentReference): Promise<null> {
   await client.delete(getCommentPath(comment), { params: VERSION_PARAMS });
   return null;
 }

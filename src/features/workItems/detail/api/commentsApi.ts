@@ -6,13 +6,13 @@ import {
   type Page,
 } from '../../../../shared/api';
 import { getTag, taggedApi, WORK_ITEM_LIST_TAG } from '../../api/tags';
-import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemReference } from '../../api/workItemRequests';
 import {
   deleteComment,
   fetchComments,
   patchComment,
   postComment,
-  type CommentRef,
+  type CommentReference,
   type CommentText,
   type WorkItemComment,
 } from './commentRequests';
@@ -21,7 +21,7 @@ const commentsApi = taggedApi.injectEndpoints({
   endpoints: build => ({
     listWorkItemComments: build.infiniteQuery<
       Page<WorkItemComment, string>,
-      WorkItemRef,
+      WorkItemReference,
       string | null
     >({
       infiniteQueryOptions: createPagingOptions<string | null>(null),
@@ -36,7 +36,7 @@ const commentsApi = taggedApi.injectEndpoints({
 });
 
 /** Defines a mutation whose result shows at once: `applyResult` writes it into the loaded pages. */
-function defineCommentWrite<Result, Argument extends WorkItemRef>(
+function defineCommentWrite<Result, Argument extends WorkItemReference>(
   sendWrite: (client: HttpClient, argument: Argument) => Promise<Result>,
   applyResult: (pages: Page<WorkItemComment, string>[], result: Result, argument: Argument) => void,
 ) {
@@ -66,17 +66,17 @@ export const {
   useDeleteWorkItemCommentMutation,
 } = commentsApi.injectEndpoints({
   endpoints: build => ({
-    addWorkItemComment: build.mutation<WorkItemComment, WorkItemRef & CommentText>(
+    addWorkItemComment: build.mutation<WorkItemComment, WorkItemReference & CommentText>(
       defineCommentWrite(postComment, (pages, comment) => pages[0]?.items.unshift(comment)),
     ),
-    editWorkItemComment: build.mutation<WorkItemComment, CommentRef & CommentText>(
+    editWorkItemComment: build.mutation<WorkItemComment, CommentReference & CommentText>(
       defineCommentWrite(patchComment, (pages, comment) => {
         for (const page of pages) {
           page.items = page.items.map(item => (item.id === comment.id ? comment : item));
         }
       }),
     ),
-    deleteWorkItemComment: build.mutation<null, CommentRef>(
+    deleteWorkItemComment: build.mutation<null, CommentReference>(
       defineCommentWrite(deleteComment, (pages, _result, { commentId }) => {
         for (const page of pages) {
           page.items = page.items.filter(item => item.id !== commentId);

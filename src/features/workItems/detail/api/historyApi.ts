@@ -1,6 +1,6 @@
 import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
 import { getTag } from '../../api/tags';
-import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemReference } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
 import type { HistoryEntry } from '../model/history';
 import { mapHistory, type UpdateResponse } from './historyMappers';
@@ -10,7 +10,7 @@ const PAGE_SIZE = 200;
 /** The route lists the oldest update first, so showing the newest takes every page. */
 async function fetchHistory(
   client: HttpClient,
-  { project, workItemId }: WorkItemRef,
+  { project, workItemId }: WorkItemReference,
 ): Promise<HistoryEntry[]> {
   const path = apiPath`/${project}/_apis/wit/workItems/${workItemId}/updates`;
   const updates: UpdateResponse[] = [];
@@ -24,7 +24,7 @@ async function fetchHistory(
 
 export const { useListWorkItemHistoryQuery } = workItemsApi.injectEndpoints({
   endpoints: build => ({
-    listWorkItemHistory: build.query<HistoryEntry[], WorkItemRef>({
+    listWorkItemHistory: build.query<HistoryEntry[], WorkItemReference>({
       queryFn: createQueryFn(fetchHistory),
       providesTags: (_result, _error, { workItemId }) => [getTag('WorkItem', { workItemId })],
     }),

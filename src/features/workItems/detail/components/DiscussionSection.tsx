@@ -2,18 +2,22 @@ import earlierIcon from '@iconify-icons/material-symbols/keyboard-arrow-up-round
 import { useTranslation } from 'react-i18next';
 import { hasQueryFailed, type QueryState } from '../../../../shared/api';
 import { InlineQueryError, ListRow, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
-import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemReference } from '../../api/workItemRequests';
 import type { WorkItemComment } from '../api/commentRequests';
 import { ActionRow } from './ActionRow';
 import { WorkItemCommentView } from './WorkItemCommentView';
 
-interface DiscussionSectionProps extends WorkItemRef {
+interface DiscussionSectionProps extends WorkItemReference {
   query: QueryState;
   /** Newest first. Undefined until `query` has loaded. */
   comments: WorkItemComment[] | undefined;
 }
 
-export function DiscussionSection({ query, comments, ...workItemRef }: DiscussionSectionProps) {
+export function DiscussionSection({
+  query,
+  comments,
+  ...workItemReference
+}: DiscussionSectionProps) {
   const { t } = useTranslation('workItemDetail');
 
   return (
@@ -34,7 +38,7 @@ export function DiscussionSection({ query, comments, ...workItemRef }: Discussio
             />
           )}
           {comments?.toReversed().map(comment => (
-            <WorkItemCommentView key={comment.id} comment={comment} {...workItemRef} />
+            <WorkItemCommentView key={comment.id} comment={comment} {...workItemReference} />
           ))}
         </RowGroup>
       )}

@@ -1,6 +1,6 @@
 import { RichText } from '../../../../shared/richText';
 import { CommentView, Markdown } from '../../../people';
-import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemReference } from '../../api/workItemRequests';
 import { convertHtmlToMarkdown } from '../../editor/richText/htmlToMarkdown';
 import type { WorkItemComment } from '../api/commentRequests';
 import {
@@ -8,7 +8,7 @@ import {
   useEditWorkItemCommentMutation,
 } from '../api/commentsApi';
 
-interface WorkItemCommentViewProps extends WorkItemRef {
+interface WorkItemCommentViewProps extends WorkItemReference {
   comment: WorkItemComment;
 }
 
@@ -27,7 +27,7 @@ function toEditableMarkdown(comment: WorkItemComment): string {
 export function WorkItemCommentView({ project, workItemId, comment }: WorkItemCommentViewProps) {
   const [editComment] = useEditWorkItemCommentMutation();
   const [deleteComment] = useDeleteWorkItemCommentMutation();
-  const commentRef = { project, workItemId, commentId: comment.id };
+  const commentReference = { project, workItemId, commentId: comment.id };
 
   return (
     <CommentView
@@ -38,8 +38,8 @@ export function WorkItemCommentView({ project, workItemId, comment }: WorkItemCo
         project,
         draftKey: `workItemComment/${workItemId}/${comment.id}`,
         getMarkdown: () => toEditableMarkdown(comment),
-        onEdit: markdown => editComment({ ...commentRef, markdown }).unwrap(),
-        onDelete: () => deleteComment(commentRef).unwrap(),
+        onEdit: markdown => editComment({ ...commentReference, markdown }).unwrap(),
+        onDelete: () => deleteComment(commentReference).unwrap(),
       }}
     >
       {comment.html ? (

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useIsMountedRef } from '../../../../shared/hooks';
 import { useServices, type PickedFile } from '../../../../shared/services';
 import { showErrorToast } from '../../../../shared/ui';
-import type { WorkItemRef } from '../../api/workItemRequests';
+import type { WorkItemReference } from '../../api/workItemRequests';
 import { useAttachFileMutation, type StoredFile } from '../api/attachmentsApi';
 
 export interface Upload {
@@ -18,7 +18,7 @@ export interface Upload {
  * Attaches one file at a time, and owns its temporary copy. An upload continues after the screen
  * closes. A failed one stays in `upload` until it is retried or canceled, or the screen closes.
  */
-export function useAttachmentUpload(workItemRef: WorkItemRef) {
+export function useAttachmentUpload(workItemReference: WorkItemReference) {
   const { fileSystem } = useServices();
   const [attachFile] = useAttachFileMutation();
   const [upload, setUpload] = useState<Upload>();
@@ -64,7 +64,7 @@ export function useAttachmentUpload(workItemRef: WorkItemRef) {
     failedFileRef.current = undefined;
     setUpload({ file, byteCount, storedFile });
     const request = attachFile({
-      ...workItemRef,
+      ...workItemReference,
       file,
       storedFile,
       onProgress: sentByteCount => updateUpload({ sentByteCount }),

@@ -56,7 +56,10 @@ function parseArtifactUrl(url: string, itemProject: string): ArtifactLink | unde
   }
 }
 
-function parseLink({ rel, url, attributes }: WorkItemRelation, project: string): Link | undefined {
+function parseRelation(
+  { rel, url, attributes }: WorkItemRelation,
+  project: string,
+): Link | undefined {
   if (rel === 'ArtifactLink') {
     return parseArtifactUrl(url, project);
   }
@@ -84,7 +87,7 @@ function getSortRank(link: Link): number {
 /** Returns the links that the app can open, in display order. `project` holds the work item. */
 export function getLinks(relations: WorkItemRelation[], project: string): Link[] {
   return relations
-    .flatMap(relation => parseLink(relation, project) ?? [])
+    .flatMap(relation => parseRelation(relation, project) ?? [])
     .sort((left, right) => getSortRank(left) - getSortRank(right));
 }
 

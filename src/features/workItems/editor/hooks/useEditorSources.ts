@@ -9,7 +9,7 @@ import {
 import { useGetWorkItemQuery } from '../../api/workItemsApi';
 import { getDefaultType } from '../model/defaultType';
 
-interface SourceRefs {
+interface SourceReferences {
   project: string;
   workItemId?: number;
   parentId?: number;
@@ -18,7 +18,7 @@ interface SourceRefs {
 }
 
 /** Loads the item, its parent and its process in parallel. */
-export function useEditorSources({ project, workItemId, parentId, typeName }: SourceRefs) {
+export function useEditorSources({ project, workItemId, parentId, typeName }: SourceReferences) {
   const itemQuery = useGetWorkItemQuery(workItemId ? { project, workItemId } : skipToken);
   const parentQuery = useGetWorkItemQuery(parentId ? { project, workItemId: parentId } : skipToken);
   const typesQuery = useListWorkItemTypesQuery(project, PROCESS_QUERY_OPTIONS);
