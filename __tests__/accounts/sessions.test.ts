@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { inspect } from 'node:util';
 import { waitFor } from '@testing-library/react-native';
 import { DEFAULT_LOGIN } from '../../dev/server/testLogins';
@@ -11,7 +12,6 @@ import { dumpStorage, REFUSED_REFRESH, TOKEN_ENDPOINT } from '../support/account
 import { startTestServer } from '../support/servers';
 import { storeOAuthAccount } from '../support/storedAccounts';
 
-const MINUTE_MS = 60_000;
 const PROJECTS = { pathPattern: '/_apis/projects' };
 
 /** Loads the device store with one OAuth account, and no screens. */
@@ -49,7 +49,7 @@ test.each([
   { minutes: 4, refreshCount: 1 },
 ])('refreshes $refreshCount times at $minutes minutes before expiry', async testCase => {
   const { requestProjects, refreshTokens } = await prepareSession({
-    expiresInMs: testCase.minutes * MINUTE_MS,
+    expiresInMs: testCase.minutes * millisecondsInMinute,
   });
 
   expect(await requestProjects()).toBe('success');
@@ -94,7 +94,9 @@ test('repeats tenant discovery after it has failed', async () => {
 });
 
 test('uses the unexpired token when the early refresh meets a network failure', async () => {
-  const { server, requestProjects } = await prepareSession({ expiresInMs: 4 * MINUTE_MS });
+  const { server, requestProjects } = await prepareSession({
+    expiresInMs: 4 * millisecondsInMinute,
+  });
   server.addOverride({ ...TOKEN_ENDPOINT, dropConnection: 'beforeRoute' });
 
   expect(await requestProjects()).toBe('success');

@@ -1,12 +1,11 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { PEOPLE, type Person } from '../core/people';
 
-const HOUR_MS = 3_600_000;
-
 export const LIFETIME_MS_BY_KIND = {
-  code: HOUR_MS / 6,
-  access: HOUR_MS,
-  refresh: 90 * 24 * HOUR_MS,
+  code: 10 * millisecondsInMinute,
+  access: millisecondsInHour,
+  refresh: 90 * millisecondsInDay,
 };
 
 type TokenKind = keyof typeof LIFETIME_MS_BY_KIND;

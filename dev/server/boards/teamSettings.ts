@@ -1,12 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createGuid } from '../core/guid';
 import type { Project, Team } from '../core/organizations';
 import { toIdentityRef } from '../core/people';
-import {
-  DAY_MS,
-  getIterations,
-  getTeamAreaPath,
-  type Iteration,
-} from '../workItems/classification';
+import { getIterations, getTeamAreaPath, type Iteration } from '../workItems/classification';
 import { getTeamFixture, type DaysOffFixture } from './teamFixtures';
 
 /** A team with no area has never been set up, so it has no sprints either. */
@@ -49,7 +45,8 @@ export function toDateRanges({ startDate, timeFrame }: Iteration, daysOff: DaysO
   if (timeFrame !== 'current' || !startDate) {
     return [];
   }
-  const getDate = (dayIndex: number) => new Date(Date.parse(startDate) + dayIndex * DAY_MS);
+  const getDate = (dayIndex: number) =>
+    new Date(Date.parse(startDate) + dayIndex * millisecondsInDay);
   return daysOff.map(range => ({
     start: getDate(range.firstDayIndex),
     end: getDate(range.lastDayIndex),

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import organizationsFixture from '../fixtures/organizations.json';
 import { createGuid } from './guid';
 import { getPerson, type Person } from './people';
@@ -46,7 +47,6 @@ const LARGE_DATASET_TEAMS = ['Growth', 'Platform', 'Support'].map(name => ({
   name,
   members: ['kenji', 'marcus'],
 }));
-const HOUR_MS = 3_600_000;
 
 function addProject(organization: Organization, fixture: ProjectFixture): void {
   const id = createGuid(`project/${organization.name}/${fixture.name}`);
@@ -90,7 +90,7 @@ export function createOrganizations(dataset: Dataset): Organization[] {
 
 /** Returns the ISO time `hoursAgo` hours before the dataset was loaded. */
 export function getFixtureTime(organization: Organization, hoursAgo: number): string {
-  return new Date(organization.loadedAt - hoursAgo * HOUR_MS).toISOString();
+  return new Date(organization.loadedAt - hoursAgo * millisecondsInHour).toISOString();
 }
 
 /**

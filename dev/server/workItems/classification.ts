@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createGuid } from '../core/guid';
 import { defineStore, type Project, type Team } from '../core/organizations';
 
@@ -12,8 +13,6 @@ export interface Iteration {
   timeFrame: 'past' | 'current' | 'future';
 }
 
-export const DAY_MS = 86_400_000;
-
 const SPRINT_LENGTH_DAYS = 14;
 const CURRENT_SPRINT_NUMBER = 24;
 const CURRENT_SPRINT_ELAPSED_DAYS = 7;
@@ -24,7 +23,7 @@ const SPRINT_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 const UNCONFIGURED_TEAM_NAME = 'Design Guild';
 
 function getCalendarDay({ organization }: Project, daysFromToday: number): string {
-  const date = new Date(organization.loadedAt + daysFromToday * DAY_MS);
+  const date = new Date(organization.loadedAt + daysFromToday * millisecondsInDay);
   return `${date.toISOString().slice(0, 10)}T00:00:00Z`;
 }
 

@@ -14,6 +14,6 @@ export { getShortCommitId, splitCommitMessage, type Commit } from './model/commi
 export type { DiffPosition } from './model/diff/diffRow';
 export type { FileChange } from './model/fileChange';
 export { getFileName } from './model/paths';
-export { getBranchName } from './model/repository';
+export { getBranchName, getBranchRefName } from './model/repository';
 export { repoScreens } from './routes';
 export { ReposTab } from './screens/ReposTab';

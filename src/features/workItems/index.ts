@@ -9,7 +9,7 @@ export { useWorkItemType } from './hooks/useWorkItemType';
 export { WorkTab } from './list/screens/WorkTab';
 export { FIELD } from './model/fieldNames';
 export { parseDecimal } from './model/parseDecimal';
-export type { StateCategory, WorkItemType } from './model/process';
+export { findState, type StateCategory, type WorkItemType } from './model/process';
 export { quoteWiqlString } from './model/wiql';
 export type { FieldChanges, WorkItem } from './model/workItem';
 export { workItemScreens } from './routes';

@@ -1,7 +1,7 @@
 import { RequestError, type ApiErrorKind } from './apiError';
 import type { ApiRequest, Exchange } from './httpTypes';
 
-const TIMEOUT_MS = 30_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
 
 interface AttemptControls {
   signal: AbortSignal;
@@ -44,7 +44,7 @@ export function createAttemptRunner(onExchange?: (exchange: Exchange) => void): 
           timer = setTimeout(() => {
             abortKind = 'timeout';
             abortAttempt();
-          }, TIMEOUT_MS);
+          }, REQUEST_TIMEOUT_MS);
         }
       }
 

@@ -1,9 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ApiPath } from './apiPath';
 import type { Scope } from './scope';
 
-const MAX_FILE_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_FILE_AGE_MS = millisecondsInDay;
 /** Keeps a name of 3-byte characters within the 255-byte limit of the file systems. */
 const MAX_FILE_NAME_LENGTH = 80;
 
@@ -21,7 +22,11 @@ function sanitizeFileName(fileName: string): string {
 }
 
 /** Returns the URI of a local copy of `path`, downloading it unless a recent copy exists. */
-export async function downloadFile(scope: Omit<Scope, 'listCache'>, path: ApiPath, fileName: string): Promise<string> {
+export async function downloadFile(
+  scope: Omit<Scope, 'listCache'>,
+  path: ApiPath,
+  fileName: string,
+): Promise<string> {
   const filePath = [
     getDownloadDirectory(scope.accountId),
     hashText(scope.organization + path.encoded),

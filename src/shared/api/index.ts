@@ -7,6 +7,7 @@ export {
 } from './apiError';
 export { apiPath, type ApiPath } from './apiPath';
 export { createApiStore, disposeApiStore, useApiDispatch, type ApiStore } from './apiStore';
+export { REQUEST_TIMEOUT_MS } from './attemptRunner';
 export {
   baseApi,
   createQueryFn,
@@ -25,7 +26,15 @@ export { createListCache, getListCachePrefix } from './listCache';
 export { syncListCache, useFetchedAt } from './listCacheSync';
 export { mapOptionalTime } from './optionalTime';
 export { getWebUrl, parseOrganizationUrl } from './organizationUrls';
-export { createPagingOptions, fetchAllPages, fetchPage, getPageItems, type Page } from './paging';
+export {
+  createPagingOptions,
+  fetchAllOffsetPages,
+  fetchAllPages,
+  fetchPage,
+  getPageItems,
+  type Page,
+  type PageRequest,
+} from './paging';
 export { hasQueryFailed, type QueryState } from './queryState';
 export { readQuery } from './readQuery';
 export { ScopeContext, useScope, type Scope } from './scope';

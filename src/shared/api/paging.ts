@@ -7,6 +7,12 @@ export interface Page<Item, PageParam> {
   nextPageParam?: PageParam;
 }
 
+/** What the request function of an infinite query receives. */
+export interface PageRequest<Argument, PageParam> {
+  queryArg: Argument;
+  pageParam: PageParam;
+}
+
 /** Returns the `infiniteQueryOptions` of an endpoint whose result is a `Page`. */
 export function createPagingOptions<PageParam>(initialPageParam: PageParam) {
   return {
@@ -51,5 +57,20 @@ export async function fetchAllPages<Item>(
     page = await fetchPage<Item>(client, path, options, page.nextPageParam);
     items.push(...page.items);
   }
+  return items;
+}
+
+/** Fetches every page of a route that pages by `$top` and `$skip`. */
+export async function fetchAllOffsetPages<Item>(
+  client: HttpClient,
+  path: ApiPath,
+  pageSize: number,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let page: Item[];
+  do {
+    page = await client.getList<Item>(path, { params: { $top: pageSize, $skip: items.length } });
+    items.push(...page);
+  } while (page.length === pageSize);
   return items;
 }

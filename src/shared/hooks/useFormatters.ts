@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -7,9 +8,6 @@ import { useTranslation } from 'react-i18next';
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 type Time = string | number | Date;
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
@@ -26,16 +24,16 @@ function createFormatters(t: TFunction) {
 
   function formatRelativeTime(time: Time): string {
     const elapsedMs = Date.now() - new Date(time).getTime();
-    if (elapsedMs < MINUTE_MS) {
+    if (elapsedMs < millisecondsInMinute) {
       return t('time.justNow');
     }
-    if (elapsedMs < HOUR_MS) {
-      return t('time.minutesAgo', { minutes: Math.floor(elapsedMs / MINUTE_MS) });
+    if (elapsedMs < millisecondsInHour) {
+      return t('time.minutesAgo', { minutes: Math.floor(elapsedMs / millisecondsInMinute) });
     }
-    if (elapsedMs < DAY_MS) {
-      return t('time.hoursAgo', { hours: Math.floor(elapsedMs / HOUR_MS) });
+    if (elapsedMs < millisecondsInDay) {
+      return t('time.hoursAgo', { hours: Math.floor(elapsedMs / millisecondsInHour) });
     }
-    const days = Math.floor(elapsedMs / DAY_MS);
+    const days = Math.floor(elapsedMs / millisecondsInDay);
     return days < 14 ? t('time.daysAgo', { days }) : formatDate(time);
   }
 

@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Organization, Project, Team } from '../../core/organizations';
 import type { Person } from '../../core/people';
-import { DAY_MS, getIterationPath } from '../classification';
+import { getIterationPath } from '../classification';
 import { getFieldDefinition, type FieldDefinition } from '../fields';
 import { toText, type FieldValue } from '../workItem';
 import { createWiqlError, type TokenReader } from './tokens';
@@ -42,7 +43,7 @@ export function readValue(reader: TokenReader, { project, team, user }: QuerySco
   }
   if (macro === '@today') {
     const daysAgo = reader.acceptKeywords('-') ? Number(readLiteral(reader)) : 0;
-    return new Date(Date.now() - daysAgo * DAY_MS).toISOString().slice(0, 10);
+    return new Date(Date.now() - daysAgo * millisecondsInDay).toISOString().slice(0, 10);
   }
   if (macro === '@project' && project) {
     return project.name;

@@ -1,8 +1,7 @@
 import axios from 'axios';
-import { RequestError } from '../../../shared/api';
+import { REQUEST_TIMEOUT_MS, RequestError } from '../../../shared/api';
 import type { ServiceUrls } from '../../../shared/services';
 
-const TIMEOUT_MS = 30_000;
 const GUID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 const PERSONAL_ACCOUNT_TENANT_ID = '00000000-0000-0000-0000-000000000000';
 
@@ -13,7 +12,7 @@ export async function discoverTenantId(
 ): Promise<string | undefined> {
   const { status, headers } = await axios
     .head(`${serviceUrls.identity}/${encodeURIComponent(organization)}`, {
-      timeout: TIMEOUT_MS,
+      timeout: REQUEST_TIMEOUT_MS,
       withCredentials: false,
       // The normal answer is 404.
       validateStatus: null,

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { RequestError, toApiError, type Credentials } from '../../../shared/api';
 import type { Services } from '../../../shared/services';
 import { createTaskQueue } from '../../../shared/utils/createTaskQueue';
@@ -5,9 +6,9 @@ import { discoverTenantId } from '../api/tenantDiscovery';
 import { addTokens, findAccessToken, parseOAuthSecret, type OAuthSecret } from './oauthSecret';
 import type { SecretStore } from './secretStore';
 
-const REFRESH_MARGIN_MS = 5 * 60_000;
+const REFRESH_MARGIN_MS = 5 * millisecondsInMinute;
 /** Some routes answer a valid token with 401, so repeated 401s must not each cause a refresh. */
-const REJECTION_COOLDOWN_MS = 60_000;
+const REJECTION_COOLDOWN_MS = millisecondsInMinute;
 
 /** Undefined stands for the user's home tenant. */
 type TenantId = string | undefined;

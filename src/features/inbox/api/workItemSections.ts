@@ -2,6 +2,7 @@ import { readQuery, type HttpClient, type OperationContext } from '../../../shar
 import {
   fetchWorkItemIds,
   fetchWorkItems,
+  findState,
   processApi,
   type WorkItem,
   type WorkItemType,
@@ -12,7 +13,7 @@ const MAX_WORK_ITEM_COUNT = 200;
 
 function isOpen(workItem: WorkItem, types: WorkItemType[] = []): boolean {
   const type = types.find(({ name }) => name === workItem.type);
-  const category = type?.states.find(({ name }) => name === workItem.state)?.category;
+  const category = findState(type, workItem.state)?.category;
   return category !== 'Completed' && category !== 'Removed';
 }
 

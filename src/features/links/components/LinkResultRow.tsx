@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useScope } from '../../../shared/api';
 import type { LinkTarget } from '../../../shared/navigation/parseLink';
 import { Divider, Icon, IconTile, ListRow } from '../../../shared/ui';
+import { getShortCommitId } from '../../repos';
 
 interface LinkResultRowProps {
   target: LinkTarget;
@@ -20,7 +21,7 @@ function getTitle(target: LinkTarget, t: TFunction<'links'>): string {
     case 'run':
       return t('openRun', { id: target.runId });
     case 'commit':
-      return t('openCommit', { id: target.commitId.slice(0, 8) });
+      return t('openCommit', { id: getShortCommitId(target.commitId) });
   }
 }
 

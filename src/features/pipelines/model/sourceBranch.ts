@@ -1,3 +1,5 @@
+import { getBranchRefName } from '../../repos';
+
 export function getPullRequestId(sourceBranch: string): number | undefined {
   const match = /^refs\/pull\/(\d+)\//.exec(sourceBranch);
   return match ? Number(match[1]) : undefined;
@@ -15,5 +17,5 @@ export function parseSourceBranch(text: string): string {
   if (/^!\d+$/.test(name)) {
     return `refs/pull/${name.slice(1)}/merge`;
   }
-  return /^(refs|\$)\//.test(name) ? name : `refs/heads/${name}`;
+  return /^(refs|\$)\//.test(name) ? name : getBranchRefName(name);
 }

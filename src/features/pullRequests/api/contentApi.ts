@@ -5,6 +5,7 @@ import {
   fetchPage,
   type HttpClient,
   type Page,
+  type PageRequest,
 } from '../../../shared/api';
 import {
   mapCommit,
@@ -62,7 +63,7 @@ async function fetchChanges(client: HttpClient, { key, comparison }: ChangesQuer
 
 async function fetchCommitPage(
   client: HttpClient,
-  { queryArg: key, pageParam }: { queryArg: PullRequestKey; pageParam: string | null },
+  { queryArg: key, pageParam }: PageRequest<PullRequestKey, string | null>,
 ): Promise<Page<Commit, string | null>> {
   const path = getPullRequestPath(key, apiPath`/commits`);
   const options = { params: { $top: COMMIT_PAGE_SIZE } };

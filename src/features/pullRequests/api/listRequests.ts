@@ -4,6 +4,7 @@ import {
   type HttpClient,
   type OperationContext,
   type Page,
+  type PageRequest,
 } from '../../../shared/api';
 import { readMyTeams } from '../../people';
 import {
@@ -78,7 +79,7 @@ async function searchPullRequests(
  */
 export async function fetchPullRequestPage(
   client: HttpClient,
-  { queryArg: filter, pageParam }: { queryArg: PullRequestFilter; pageParam: ListPageParam },
+  { queryArg: filter, pageParam }: PageRequest<PullRequestFilter, ListPageParam>,
   context: OperationContext,
 ): Promise<Page<PullRequest, ListPageParam>> {
   const searches = pageParam.searches ?? (await getSearches(filter, context));

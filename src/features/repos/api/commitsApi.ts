@@ -6,6 +6,7 @@ import {
   syncListCache,
   type HttpClient,
   type Page,
+  type PageRequest,
 } from '../../../shared/api';
 import type { Commit, CommitLocator } from '../model/commit';
 import type { FileChange } from '../model/fileChange';
@@ -20,13 +21,7 @@ import {
 const COMMIT_PAGE_SIZE = 50;
 const CHANGE_PAGE_SIZE = 1000;
 
-interface PageRequest<Argument> {
-  queryArg: Argument;
-  /** The number of records to skip. */
-  pageParam: number;
-}
-
-async function fetchCommits(client: HttpClient, request: PageRequest<BranchLocator>) {
+async function fetchCommits(client: HttpClient, request: PageRequest<BranchLocator, number>) {
   const { project, repository, branch } = request.queryArg;
   const responses = await client.getList<CommitResponse>(
     apiPath`/${project}/_apis/git/repositories/${repository}/commits`,
@@ -51,7 +46,7 @@ async function fetchCommit(client: HttpClient, { project, repository, commitId }
   return mapCommit(await client.get<CommitResponse>(path));
 }
 
-async function fetchCommitChanges(client: HttpClient, request: PageRequest<CommitLocator>) {
+async function fetchCommitChanges(client: HttpClient, request: PageRequest<CommitLocator, number>) {
   const { project, repository, commitId } = request.queryArg;
   const { changes = [] } = await client.get<{ changes?: ChangeResponse[] }>(
     apiPath`/${project}/_apis/git/repositories/${repository}/commits/${commitId}/changes`,

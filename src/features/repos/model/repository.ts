@@ -31,3 +31,7 @@ export interface TreeEntry {
 export function getBranchName(refName: string): string {
   return refName.replace(/^refs\/heads\//, '');
 }
+
+export function getBranchRefName(branch: string): string {
+  return `refs/heads/${branch}`;
+}

@@ -1,4 +1,4 @@
-import { apiPath, type HttpClient } from '../../../shared/api';
+import { apiPath, fetchAllOffsetPages, type HttpClient } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
 import type { Team, TeamReference, TeamSettings } from '../model/team';
 import {
@@ -12,21 +12,13 @@ const TEAM_PAGE_SIZE = 500;
 
 type TeamResponse = Pick<Team, 'id' | 'name'>;
 
-async function fetchAllTeams(client: HttpClient, project: string): Promise<TeamResponse[]> {
-  const teams: TeamResponse[] = [];
-  let page: TeamResponse[];
-  do {
-    page = await client.getList<TeamResponse>(apiPath`/_apis/projects/${project}/teams`, {
-      params: { $top: TEAM_PAGE_SIZE, $skip: teams.length },
-    });
-    teams.push(...page);
-  } while (page.length === TEAM_PAGE_SIZE);
-  return teams;
-}
-
 export async function fetchTeams(client: HttpClient, project: string): Promise<Team[]> {
   const [teams, { defaultTeam }] = await Promise.all([
-    fetchAllTeams(client, project),
+    fetchAllOffsetPages<TeamResponse>(
+      client,
+      apiPath`/_apis/projects/${project}/teams`,
+      TEAM_PAGE_SIZE,
+    ),
     client.get<{ defaultTeam?: TeamResponse }>(apiPath`/_apis/projects/${project}`),
   ]);
   return teams

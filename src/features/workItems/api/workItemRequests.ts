@@ -1,4 +1,5 @@
 import { apiPath, type ApiPath, type HttpClient, type ListResponse } from '../../../shared/api';
+import { splitIntoChunks } from '../../../shared/utils/splitIntoChunks';
 import type { WorkItem, WorkItemDetail } from '../model/workItem';
 import {
   CORE_FIELDS,
@@ -74,9 +75,7 @@ export async function fetchWorkItems(
   request: BatchRequest,
 ): Promise<WorkItem[]> {
   const ids = [...new Set(request.ids)];
-  const chunks = Array.from({ length: Math.ceil(ids.length / MAX_BATCH_SIZE) }, (_, index) =>
-    ids.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
-  );
+  const chunks = splitIntoChunks(ids, MAX_BATCH_SIZE);
   const batches = await Promise.all(
     chunks.map(chunk => fetchBatch(client, { ...request, ids: chunk })),
   );

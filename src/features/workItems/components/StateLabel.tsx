@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { defineStyles, radii, spacing } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
 import { useWorkItemType } from '../hooks/useWorkItemType';
+import { findState } from '../model/process';
 
 /** `color` comes from the service. White, the colour of a removed state, shows as a ring. */
 export function StateDot({ color }: { color: string | undefined }) {
@@ -18,7 +19,7 @@ interface StateLabelProps {
 
 export function StateLabel({ project, type, state }: StateLabelProps) {
   const styles = useStyles();
-  const color = useWorkItemType(project, type)?.states.find(({ name }) => name === state)?.color;
+  const color = findState(useWorkItemType(project, type), state)?.color;
 
   return (
     <View style={styles.label}>

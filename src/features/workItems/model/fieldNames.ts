@@ -28,3 +28,17 @@ export const ESTIMATE_FIELDS = [
   FIELD.remainingWork,
   'Microsoft.VSTS.Scheduling.CompletedWork',
 ];
+
+/** The `FIELD` key and the data type of each field that has a translated name, in display order. */
+export const STANDARD_FIELDS = [
+  ['title', 'string'],
+  ['state', 'string'],
+  ['assignedTo', 'identity'],
+  ['iterationPath', 'treePath'],
+  ['areaPath', 'treePath'],
+  ['priority', 'integer'],
+  ['tags', 'string'],
+  ['description', 'html'],
+  ['reproSteps', 'html'],
+  ['acceptanceCriteria', 'html'],
+] as const;

@@ -50,6 +50,10 @@ export interface TypeField {
   defaultValue?: string;
 }
 
+export function findState(type: WorkItemType | undefined, stateName: string) {
+  return type?.states.find(({ name }) => name === stateName);
+}
+
 /** Returns `currentState` and the states that can follow it, in workflow order. */
 export function getAllowedStates(type: WorkItemType, currentState = ''): WorkItemState[] {
   const nextStates = type.transitions[currentState];

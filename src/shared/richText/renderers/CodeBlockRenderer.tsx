@@ -8,6 +8,7 @@ import {
 import { ScrollView, View } from 'react-native';
 import { defineStyles, radii, spacing } from '../../theme';
 import { Text } from '../../ui';
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 
 /** iOS draws a very tall `Text` blank. */
 const LINES_PER_CHUNK = 100;
@@ -22,23 +23,17 @@ function getCodeText(node: Node | null): string {
   return endsLine ? `${text}\n` : text;
 }
 
-function splitIntoChunks(code: string): string[] {
-  const lines = code.trimEnd().split(/\r?\n/);
-  return Array.from({ length: Math.ceil(lines.length / LINES_PER_CHUNK) }, (_, index) =>
-    lines.slice(index * LINES_PER_CHUNK, (index + 1) * LINES_PER_CHUNK).join('\n'),
-  );
-}
-
 export function CodeBlockRenderer({ tnode, style }: CustomRendererProps<TBlock>) {
   const styles = useStyles();
+  const lines = getCodeText(tnode.domNode).trimEnd().split(/\r?\n/);
 
   return (
     <View style={[style, styles.block]}>
       <ScrollView horizontal>
         <View style={styles.lines}>
-          {splitIntoChunks(getCodeText(tnode.domNode)).map((chunk, index) => (
+          {splitIntoChunks(lines, LINES_PER_CHUNK).map((chunk, index) => (
             <Text key={index} selectable variant="code" color="codeForeground">
-              {chunk}
+              {chunk.join('\n')}
             </Text>
           ))}
         </View>

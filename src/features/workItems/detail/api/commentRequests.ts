@@ -6,6 +6,7 @@ import {
   type Identity,
   type IdentityResponse,
   type Page,
+  type PageRequest,
 } from '../../../../shared/api';
 import type { WorkItemReference } from '../../api/workItemRequests';
 
@@ -72,7 +73,7 @@ function getCommentPath({ project, workItemId, commentId }: CommentReference) {
 /** Returns one page of comments, newest first. */
 export async function fetchComments(
   client: HttpClient,
-  { queryArg, pageParam }: { queryArg: WorkItemReference; pageParam: string | null },
+  { queryArg, pageParam }: PageRequest<WorkItemReference, string | null>,
 ): Promise<Page<WorkItemComment, string>> {
   const response = await client.get<CommentListResponse>(getCommentsPath(queryArg), {
     params: {

@@ -1,4 +1,9 @@
-import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
+import {
+  apiPath,
+  createQueryFn,
+  fetchAllOffsetPages,
+  type HttpClient,
+} from '../../../../shared/api';
 import { getTag } from '../../api/tags';
 import type { WorkItemReference } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
@@ -13,12 +18,7 @@ async function fetchHistory(
   { project, workItemId }: WorkItemReference,
 ): Promise<HistoryEntry[]> {
   const path = apiPath`/${project}/_apis/wit/workItems/${workItemId}/updates`;
-  const updates: UpdateResponse[] = [];
-  let page: UpdateResponse[];
-  do {
-    page = await client.getList(path, { params: { $top: PAGE_SIZE, $skip: updates.length } });
-    updates.push(...page);
-  } while (page.length === PAGE_SIZE);
+  const updates = await fetchAllOffsetPages<UpdateResponse>(client, path, PAGE_SIZE);
   return mapHistory(updates, project);
 }
 

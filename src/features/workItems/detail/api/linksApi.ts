@@ -1,4 +1,5 @@
 import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
+import { splitCommitMessage } from '../../../repos';
 import { WORK_ITEM_LIST_TAG } from '../../api/tags';
 import { fetchWorkItems } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
@@ -14,7 +15,8 @@ async function fetchArtifactTitle(client: HttpClient, link: ArtifactLink): Promi
     }
     case 'commit': {
       const path = apiPath`/${link.project}/_apis/git/repositories/${link.repository}/commits/${link.commitId}`;
-      return (await client.get<{ comment: string }>(path)).comment.replace(/\r?\n.*/s, '');
+      const { comment } = await client.get<{ comment: string }>(path);
+      return splitCommitMessage(comment).subject;
     }
     case 'run': {
       const path = apiPath`/${link.project}/_apis/build/builds/${link.runId}`;

@@ -13,6 +13,7 @@ import { StateDot } from '../../components/StateLabel';
 import { StateSheet } from '../../components/StateSheet';
 import { useWorkItemType } from '../../hooks/useWorkItemType';
 import { FIELD } from '../../model/fieldNames';
+import { findState } from '../../model/process';
 import type { FieldChanges, WorkItem } from '../../model/workItem';
 
 interface QuickEditChipsProps {
@@ -36,9 +37,7 @@ export function QuickEditChips({ workItem, onReload }: QuickEditChipsProps) {
     state,
     assignedTo,
   } = { ...workItem, ...pendingValues };
-  const stateColor = useWorkItemType(project, type)?.states.find(
-    ({ name }) => name === state,
-  )?.color;
+  const stateColor = findState(useWorkItemType(project, type), state)?.color;
   const assigneeName = assignedTo?.displayName ?? t('workItems:unassigned');
 
   function showSaveError(error: unknown, retrySave: () => void) {

@@ -1,22 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { PROCESS_QUERY_OPTIONS, useListFieldDefinitionsQuery } from '../../api/processApi';
-import { FIELD } from '../../model/fieldNames';
+import { FIELD, STANDARD_FIELDS } from '../../model/fieldNames';
 import type { FieldDefinition } from '../../model/process';
 
-/** In display order. These have translated names, and show before the project's fields load. */
-const STANDARD_FIELDS = [
-  ['title', 'string'],
-  ['state', 'string'],
-  ['assignedTo', 'identity'],
-  ['iterationPath', 'treePath'],
-  ['areaPath', 'treePath'],
-  ['priority', 'integer'],
-  ['tags', 'string'],
-  ['description', 'html'],
-  ['reproSteps', 'html'],
-  ['acceptanceCriteria', 'html'],
-] as const;
-
+/** The standard fields come first, and are known before the project's fields have loaded. */
 export function useFieldDefinitions(project: string): FieldDefinition[] {
   const { t } = useTranslation('workItems');
   const { currentData: projectFields = [] } = useListFieldDefinitionsQuery(

@@ -1,4 +1,5 @@
 import { decodeUrlSegment } from '../../../../shared/utils/decodeUrlSegment';
+import { getShortCommitId } from '../../../repos';
 import type { WorkItemRelation } from '../../model/workItem';
 
 /** In display order. Links of other types follow them. */
@@ -103,7 +104,7 @@ export function getLinkReference(link: Link): string {
     case 'pullRequest':
       return `!${link.pullRequestId}`;
     case 'commit':
-      return link.commitId.slice(0, 8);
+      return getShortCommitId(link.commitId);
     case 'branch':
       return link.branch;
     case 'run':

@@ -3,6 +3,7 @@ import {
   type HttpClient,
   type OperationContext,
   type Page,
+  type PageRequest,
 } from '../../../../shared/api';
 import { fetchWorkItemIds, fetchWorkItems } from '../../api/workItemRequests';
 import { FIELD } from '../../model/fieldNames';
@@ -84,7 +85,7 @@ async function fetchMatches(
 
 export async function fetchWorkListPage(
   client: HttpClient,
-  { queryArg, pageParam }: { queryArg: WorkListArgument; pageParam: number[] | null },
+  { queryArg, pageParam }: PageRequest<WorkListArgument, number[] | null>,
   { scope }: OperationContext,
 ): Promise<WorkListPage> {
   const search = parseSearch(queryArg.searchText, scope.organization);
