@@ -1,5 +1,6 @@
 import successIcon from '@iconify-icons/material-symbols/check-circle-outline-rounded';
 import { t } from 'i18next';
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -61,6 +62,9 @@ function ToastMessage({ message: toast }: MessageComponentProps) {
 }
 
 export function ToastHost() {
+  // Unmounting during a toast's entrance would start a hide timer that nothing clears.
+  useLayoutEffect(() => () => hideMessage(), []);
+
   return <FlashMessage position="top" MessageComponent={ToastMessage} />;
 }
 
