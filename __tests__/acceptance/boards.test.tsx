@@ -8,7 +8,7 @@ import {
   pullToRefresh,
 } from '../support/boards';
 
-test('7. a card dragged from New to Active stays in Active after a refresh', async () => {
+test('a card dragged from New to Active stays in Active after a refresh', async () => {
   const { server } = await openBoard();
   expect(getColumn('New').getByText(NEW_CARD.title)).toBeOnTheScreen();
 

@@ -4,7 +4,7 @@ import { listRuns } from '../../dev/server/pipelines/store';
 import { pressButton } from '../support/app';
 import { prepareRun, waitForRunStatus } from '../support/pipelines';
 
-test('check 8: a run shows cancelling, then canceled, and Rerun creates a later run', async () => {
+test('a run shows cancelling, then canceled, and Rerun creates a later run', async () => {
   const { run, openFromList } = await prepareRun('running');
   await openFromList();
   await screen.findByText('Stages');
@@ -23,7 +23,7 @@ test('check 8: a run shows cancelling, then canceled, and Rerun creates a later 
   expect(newRun.sourceBranch).toBe(run.sourceBranch);
 });
 
-test('check 9: "Jump to error" scrolls a job log to its first error line', async () => {
+test('"Jump to error" scrolls a job log to its first error line', async () => {
   const { openFromList } = await prepareRun('failed');
   await openFromList();
   await pressButton('Full job log');

@@ -20,7 +20,7 @@ async function relaunchOfflineOnCachedList() {
   app.relaunch();
 }
 
-test('check 5: a comment and a photo show on Detail after a reload', async () => {
+test('a comment and a photo show on Detail after a reload', async () => {
   const app = await openWorkItem(TASK);
   await addComment('Covered by the new suite');
   await pickAttachment(app, 'Photo library');
@@ -33,7 +33,7 @@ test('check 5: a comment and a photo show on Detail after a reload', async () =>
   expect(screen.getByRole('button', { name: 'photo.jpg' })).toBeOnTheScreen();
 });
 
-test('check 6: a deleted item is removed from the list', async () => {
+test('a deleted item is removed from the list', async () => {
   await openWorkTab();
 
   await deleteListedWorkItem(STORY);
@@ -42,7 +42,7 @@ test('check 6: a deleted item is removed from the list', async () => {
   expect(screen.queryByText(STORY.title)).not.toBeOnTheScreen();
 });
 
-test('check 12: offline, the cached list shows with a banner and its time', async () => {
+test('offline, the cached list shows with a banner and its time', async () => {
   await relaunchOfflineOnCachedList();
 
   expect(await screen.findByText(STORY.title)).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test('check 12: offline, the cached list shows with a banner and its time', asyn
   expect(screen.getByText(/^as of /)).toBeOnTheScreen();
 });
 
-test('check 12: offline, Delete is disabled', async () => {
+test('offline, Delete is disabled', async () => {
   await relaunchOfflineOnCachedList();
 
   await pressButton(STORY.title);
@@ -60,7 +60,7 @@ test('check 12: offline, Delete is disabled', async () => {
   expect(screen.getByRole('button', { name: 'Delete' })).toHaveTextContent(/You're offline/);
 });
 
-test('check 12: offline, Save is disabled', async () => {
+test('offline, Save is disabled', async () => {
   const { user, goOffline } = await openWorkItem(TASK);
   await pressButton('Edit');
   await user.paste(await screen.findByLabelText('Title'), 'Test partial payments');

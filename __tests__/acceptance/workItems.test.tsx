@@ -8,7 +8,7 @@ import {
   selectOption,
 } from '../support/workItems';
 
-test('check 3: a created Task appears in the empty list with its new id', async () => {
+test('a created Task appears in the empty list with its new id', async () => {
   await openWorkTab({ dataset: 'empty' });
   await screen.findByText('Nothing matches these filters.');
 
@@ -22,7 +22,7 @@ test('check 3: a created Task appears in the empty list with its new id', async 
   expect(within(row).getByText('#101', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('check 4: an empty title shows an inline error and sends no request', async () => {
+test('an empty title shows an inline error and sends no request', async () => {
   const { server } = await openWorkTab({ dataset: 'empty' });
   await pressButton('New work item');
 

@@ -21,8 +21,8 @@ test.each([
 );
 
 test.each([
-  ['forwards at the right edge', { originX: 200, translationX: 180 }, 1],
-  ['backwards at the left edge', { originX: 200, translationX: -190 }, -1],
+  ['forward at the right edge', { originX: 200, translationX: 180 }, 1],
+  ['backward at the left edge', { originX: 200, translationX: -190 }, -1],
   ['nowhere between the edges', { originX: 100, translationX: 120 }, 0],
   ['nowhere when it is lifted at an edge', { originX: 380, translationX: 2 }, 0],
   ['nowhere while it leaves an edge', { originX: 380, translationX: -20 }, 0],

@@ -78,7 +78,7 @@ test('a limit of 0 means no limit', () => {
   expect(getContent('Build', []).column.itemLimit).toBeUndefined();
 });
 
-test('both halves count towards the limit, whatever the filter', () => {
+test('both halves count toward the limit, whatever the filter', () => {
   const cards = [createCard({ column: 'Review' }), createCard({ column: 'Review', isDone: true })];
 
   expect(getContent('Review/doing', cards, { type: 'Bug' })).toMatchObject({

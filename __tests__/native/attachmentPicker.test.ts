@@ -57,7 +57,7 @@ test.each([
   expect(name).toMatch(expectedPattern);
 });
 
-test.each(['camera', 'library', 'files'])('resolves null when %s is cancelled', async source => {
+test.each(['camera', 'library', 'files'])('resolves null when %s is canceled', async source => {
   launchCamera.mockResolvedValue({ didCancel: true });
   launchImageLibrary.mockResolvedValue({ didCancel: true });
   pick.mockRejectedValue(createNativeError('OPERATION_CANCELED'));

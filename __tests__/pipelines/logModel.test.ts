@@ -36,7 +36,7 @@ test.each([
   ['a timestamp', `${TIMESTAMP} ##[error]Failed`],
   ['no timestamp', '##[error]Failed'],
   ['a byte order mark', `\uFEFF${TIMESTAMP} ##[error]Failed`],
-  ['a colour code before its marker', `${TIMESTAMP} ${RED}##[error]Failed`],
+  ['a color code before its marker', `${TIMESTAMP} ${RED}##[error]Failed`],
   ['a carriage return', `${TIMESTAMP} ##[error]Failed\r`],
 ])('parses a line with %s', (_description, line) => {
   expect(parseLogLine(line)).toMatchObject({ marker: 'error', content: 'Failed' });
@@ -101,7 +101,7 @@ test('finds the same lines as testing each line does', () => {
   );
 });
 
-test('searches across a colour change', () => {
+test('searches across a color change', () => {
   expect(searchLog(createLog(['other', `${RED}Failed${RESET} test`]), 'failed TEST')).toEqual([1]);
 });
 
@@ -124,7 +124,7 @@ test('keeps match offsets after a letter whose lower case is longer', () => {
   expect(findMatchRanges('İzmir error', 'error')).toEqual([{ start: 6, end: 11 }]);
 });
 
-test('colours the text between ANSI sequences', () => {
+test('colors the text between ANSI sequences', () => {
   expect(getLogSpans({ content: `${RED}Failed${RESET} test` }, '', false)).toEqual([
     { text: 'Failed', color: codeColors.red },
     { text: ' test' },
@@ -156,7 +156,7 @@ test.each([
   expect(getLogRange(lineCount, startLine)).toEqual(expected);
 });
 
-test('exports a log without timestamps or colour codes', () => {
+test('exports a log without timestamps or color codes', () => {
   const { text } = createLog([`${RED}Failed${RESET}`, '##[error]Exit 1'], '\r\n');
 
   expect(exportLog(text, false)).toBe('Failed\n##[error]Exit 1');

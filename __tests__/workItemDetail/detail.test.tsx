@@ -80,7 +80,7 @@ test("changes the state after the user's own comment, with no conflict", async (
   await waitForServerField(server, TASK, 'System.State', 'Closed');
 });
 
-test("withdraws a state change that conflicts with someone else's save", async () => {
+test("reverts a state change that conflicts with someone else's save", async () => {
   const { server } = await openWorkItem(STORY);
   saveRevision(
     getServerWorkItem(server, STORY),

@@ -41,7 +41,7 @@ test.each([
   ['a work item mention', '<a href="/_workitems/edit/7" data-vss-mention="version:1.0">#7</a>'],
   ['bold text after code', 'Set <code>total</code> and <strong>save</strong> it'],
   ['underlining', '<u>today</u>'],
-  ['a chosen colour', '<span style="color:rgb(200, 38, 19)">wrong</span>'],
+  ['a chosen color', '<span style="color:rgb(200, 38, 19)">wrong</span>'],
   ['text that looks like a tag', 'Return List&lt;b&gt; or &lt;br&gt;'],
   ['text that looks like Markdown', '1. *not* a [list](really)'],
   ['a nested list', '<ol start="3"><li>A<ul><li>B</li></ul></li></ol>'],

@@ -11,7 +11,7 @@ const REDIRECT_URL = 'app.pipit.mobile://oauth/';
 const AZURE_DEVOPS_RESOURCE_ID = '499b84ac-1321-427f-aa17-267ca6975798';
 const SCOPES = [`${AZURE_DEVOPS_RESOURCE_ID}/.default`, 'offline_access', 'openid', 'profile'];
 
-/** Cancelling has no code of its own. iOS localizes the text around its error domain and code. */
+/** Canceling has no code of its own. iOS localizes the text around its error domain and code. */
 const CANCELLATION_MESSAGE_PATTERN =
   /^User cancelled flow$|^Data intent is null$|org\.openid\.appauth\.general\D*-3\b/;
 

@@ -47,7 +47,7 @@ export const darkColors: Colors = {
   codeForeground: '#d6deeb',
 };
 
-/** The foreground and container colour that express each status. */
+/** The foreground and container color that express each status. */
 export const toneColors = {
   neutral: { foreground: 'mutedText', container: 'surfaceVariant' },
   primary: { foreground: 'primary', container: 'primaryContainer' },

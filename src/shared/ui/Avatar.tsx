@@ -6,7 +6,7 @@ import { fonts, initialsColors, radii } from '../theme';
 const DEFAULT_SIZE_DP = 34;
 
 interface InitialsProps {
-  /** Selects the colour. */
+  /** Selects the color. */
   id: string;
   name: string;
   size?: number;

@@ -11,7 +11,7 @@ interface IconProps {
   source: IconSource;
   size?: number;
   color?: ColorName;
-  /** A literal colour from the service, such as a work item type's. It overrides `color`. */
+  /** A literal color from the service, such as a work item type's. It overrides `color`. */
   fill?: string;
 }
 

@@ -27,7 +27,7 @@ const useStyles = defineStyles(colors => ({
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET_DP,
     padding: 0,
-    // No `lineHeight`: on iOS it shifts the text of a single-line input downwards.
+    // No `lineHeight`: on iOS it shifts the text of a single-line input downward.
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,

@@ -70,8 +70,8 @@ export function getTargetIndex(
 }
 
 /**
- * Returns the scroll velocity in dp per millisecond. It grows towards each edge, and is negative at
- * the left one. A card that is lifted near an edge has to move towards that edge first.
+ * Returns the scroll velocity in dp per millisecond. It grows toward each edge, and is negative at
+ * the left one. A card that is lifted near an edge has to move toward that edge first.
  */
 export function getEdgeScrollVelocity(pointer: DragPointer | null, layout: BoardLayout): number {
   'worklet';

@@ -23,7 +23,7 @@ export interface ColumnContent {
   rows: ColumnRow[];
   /** The cards that match the filter. */
   visibleCount: number;
-  /** The cards that count towards the limit: those of both halves, whatever the filter. */
+  /** The cards that count toward the limit: those of both halves, whatever the filter. */
   totalCount: number;
   isTruncated: boolean;
 }

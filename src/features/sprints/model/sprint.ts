@@ -3,7 +3,7 @@ import type { StateCategory, WorkItem } from '../../workItems';
 import type { DayRange } from './calendar';
 import { getStateCategory, listStates, type TeamSettings } from './team';
 
-/** The categories of the items that count towards a sprint, in workflow order. */
+/** The categories of the items that count toward a sprint, in workflow order. */
 export const SPRINT_CATEGORIES: StateCategory[] = [
   'Proposed',
   'InProgress',

@@ -83,7 +83,7 @@ const DATA_TYPES: Partial<Record<string, FieldDataType>> = {
   treePath: 'treePath',
 };
 
-/** The service omits the `#`, and some colours start with two alpha digits. */
+/** The service omits the `#`, and some colors start with two alpha digits. */
 function mapColor(color: string | undefined): string | undefined {
   return color ? `#${color.slice(-6)}` : undefined;
 }

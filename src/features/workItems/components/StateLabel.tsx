@@ -4,7 +4,7 @@ import { Text } from '../../../shared/ui';
 import { useWorkItemType } from '../hooks/useWorkItemType';
 import { findState } from '../model/process';
 
-/** `color` comes from the service. White, the colour of a removed state, shows as a ring. */
+/** `color` comes from the service. White, the color of a removed state, shows as a ring. */
 export function StateDot({ color }: { color: string | undefined }) {
   const styles = useStyles();
   const isRing = color === undefined || color.toLowerCase() === '#ffffff';

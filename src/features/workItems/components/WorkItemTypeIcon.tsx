@@ -7,7 +7,7 @@ import { getTypeIcon } from './typeIcons';
 
 const TILE_SIZE_DP = 34;
 const TILE_TINT_RATIO = 0.15;
-/** Type colours range from pale yellow to near black. Some text colour keeps them all legible. */
+/** Type colors range from pale yellow to near black. Some text color keeps them all legible. */
 const TEXT_COLOR_RATIO = 0.25;
 
 interface WorkItemTypeIconProps {

@@ -4,7 +4,7 @@ import { HISTORY_LENGTH } from '../../api/pipelinesApi';
 import type { DisplayStatus } from '../../model/status';
 import { getStatusColorName } from '../Status';
 
-/** One bar per run, newest on the right. A failure is taller, so it does not rely on colour. */
+/** One bar per run, newest on the right. A failure is taller, so it does not rely on color. */
 export function HistoryStrip({ statuses }: { statuses: DisplayStatus[] }) {
   const { colors } = useTheme();
   const slots = Array.from({ length: HISTORY_LENGTH }, (_, index) =>

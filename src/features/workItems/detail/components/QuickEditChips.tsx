@@ -21,7 +21,7 @@ interface QuickEditChipsProps {
   onReload: () => void;
 }
 
-/** The state and the assignee. A new value shows at once, and is withdrawn if the save fails. */
+/** The state and the assignee. A new value shows at once, and is reverted if the save fails. */
 export function QuickEditChips({ workItem, onReload }: QuickEditChipsProps) {
   const { t } = useTranslation(['workItemDetail', 'common', 'workItems']);
   const navigation = useStackNavigation();

@@ -15,7 +15,7 @@ export interface References {
 const MENTION_ATTRIBUTE_PATTERN = /^version:2\.0,([\da-f-]{36})$/i;
 const EMPHASIS_STYLE_PATTERN =
   /font-weight:\s*(bold|[6-9]00)|font-style:\s*italic|text-decoration:\s*(underline|line-through)/g;
-/** The web editor's toolbar sets a colour alone. Pasted text has one among many other styles. */
+/** The web editor's toolbar sets a color alone. Pasted text has one among many other styles. */
 const COLOR_STYLE_PATTERN = /^(\s*(background-)?color:[^;]+(;|$))+\s*$/;
 
 /** Returns `content` between the element's own tags, as inline HTML. */
@@ -32,7 +32,7 @@ function keepTags(state: State, element: Element): RootContent[] {
   return wrapInTags({ ...element, properties: {} }, state.all(element));
 }
 
-/** Keeps emphasis and chosen colours, and drops the fonts and layout of pasted text. */
+/** Keeps emphasis and chosen colors, and drops the fonts and layout of pasted text. */
 function convertSpan(state: State, element: Element): RootContent[] {
   const allStyles = String(element.properties.style ?? '');
   const style = COLOR_STYLE_PATTERN.test(allStyles)
