@@ -20,6 +20,7 @@ export const common = {
   serviceUnreachable: "You're offline — can't reach Azure DevOps",
   unavailableOffline: 'Not available offline',
   checkConnection: 'Check your connection and try again.',
+  tryAgainSoon: 'Try again in a moment.',
   asOf: 'as of {{time}}',
   missingScope: 'This needs a token with the {{scope}} scope.',
   errors: {

@@ -22,6 +22,7 @@ export const common: Translation<'common'> = {
   serviceUnreachable: '已离线，无法连接 Azure DevOps',
   unavailableOffline: '离线时无法查看',
   checkConnection: '请检查网络连接后重试。',
+  tryAgainSoon: '请稍后重试。',
   asOf: '截至 {{time}}',
   missingScope: '此操作需要具有 {{scope}} 范围的令牌。',
   errors: {

@@ -51,8 +51,14 @@ export function SkeletonBlock({ width = '100%', height = 12, borderRadius }: Ske
   return <View style={[styles.block, { width, height, borderRadius: borderRadius ?? radii.sm }]} />;
 }
 
+interface ListSkeletonProps {
+  rowCount?: number;
+  /** Set for rows with two lines below the title. */
+  hasSecondCaption?: boolean;
+}
+
 /** Placeholders in the shape of `ListRow`. */
-export function ListSkeleton({ rowCount }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount, hasSecondCaption }: ListSkeletonProps) {
   const styles = useStyles();
 
   return (
@@ -64,6 +70,7 @@ export function ListSkeleton({ rowCount }: { rowCount?: number }) {
             <View style={styles.lines}>
               <SkeletonBlock width={titleWidth} height={14} />
               <SkeletonBlock width="38%" height={10} />
+              {hasSecondCaption && <SkeletonBlock width="52%" height={16} />}
             </View>
           </View>
           <Divider />
@@ -91,11 +98,11 @@ export function DetailSkeleton() {
 const useStyles = defineStyles(colors => ({
   block: { opacity: 0.6, backgroundColor: colors.outline },
   row: {
-    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: 15,
     backgroundColor: colors.surface,
   },
   lines: { flex: 1, gap: spacing.sm },

@@ -6,6 +6,8 @@ import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Shared equally, so that a count arriving in a short tab does not move the others. */
+const MIN_BAR_WIDTH_DP = 270;
 const UNDERLINE_TIMING = { duration: 180 };
 
 interface TabsProps<Value extends string> {
@@ -47,7 +49,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
           aria-valuetext={tab.count?.toString()}
           aria-selected={tab.value === value}
           feedback="highlight"
-          style={styles.tab}
+          style={[styles.tab, { minWidth: MIN_BAR_WIDTH_DP / tabs.length }]}
           onLayout={({ nativeEvent: { layout } }) =>
             setLayouts(current => ({ ...current, [tab.value]: layout }))
           }

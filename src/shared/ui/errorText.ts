@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { toApiError } from '../api';
+import { toApiError, type ApiErrorKind } from '../api';
 
 export interface ErrorText {
   message: string;
@@ -7,9 +7,16 @@ export interface ErrorText {
   reason?: string;
 }
 
+const ADVICE_KEYS: Partial<Record<ApiErrorKind, 'checkConnection' | 'tryAgainSoon'>> = {
+  network: 'checkConnection',
+  timeout: 'checkConnection',
+  server: 'tryAgainSoon',
+};
+
 export function getErrorText(error: unknown, t: TFunction): ErrorText {
   const { kind, message, missingScope } = toApiError(error);
-  const advice = kind === 'network' || kind === 'timeout' ? t('checkConnection') : undefined;
+  const adviceKey = ADVICE_KEYS[kind];
+  const advice = adviceKey && t(adviceKey);
 
   return {
     message: t(`errors.${kind}`),

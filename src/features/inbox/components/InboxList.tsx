@@ -69,7 +69,7 @@ export function InboxList() {
       case 'header':
         return <ListSectionHeader title={t(`sections.${row.section.name}`)} />;
       case 'loading':
-        return <ListSkeleton rowCount={1} />;
+        return <ListSkeleton rowCount={1} hasSecondCaption />;
       case 'error':
         return (
           <ErrorNotice error={row.error} style={styles.error} onRetry={row.section.query.refetch} />

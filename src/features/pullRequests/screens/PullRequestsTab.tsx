@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { getPageItems } from '../../../shared/api';
 import { usePreference } from '../../../shared/device';
 import { useStackNavigation, type ProjectTabProps } from '../../../shared/navigation/routes';
-import { ChipRow, FloatingButton, QueryList, SelectChip, Tabs, Toolbar } from '../../../shared/ui';
+import {
+  ChipRow,
+  FloatingButton,
+  ListSkeleton,
+  QueryList,
+  SelectChip,
+  Tabs,
+  Toolbar,
+} from '../../../shared/ui';
 import type { PullRequestFilter } from '../api/listRequests';
 import { useListPullRequestsInfiniteQuery } from '../api/pullRequestsApi';
 import { STATE_APPEARANCE } from '../components/appearance';
@@ -45,6 +53,7 @@ export function PullRequestsTab({ project }: ProjectTabProps) {
         // A new filter starts at the top of the list.
         key={`${involvement}/${status}`}
         testID="pull-request-list"
+        skeleton={<ListSkeleton hasSecondCaption />}
         query={listQuery}
         items={getPageItems(listQuery.currentData, pullRequest => pullRequest.id)}
         getKey={pullRequest => pullRequest.id}

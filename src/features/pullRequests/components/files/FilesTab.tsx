@@ -37,25 +37,27 @@ export function FilesTab({ review, isSinceVote, onToggleSinceVote }: FilesTabPro
 
   return (
     <>
-      <Toolbar>
-        <View style={styles.controls}>
-          <Text variant="label" color="mutedText">
-            {changes &&
-              t('files.progress', {
-                viewedCount: changes.filter(isViewed).length,
-                fileCount: changes.length,
-              })}
-          </Text>
-          {comparisonSinceVote && (
-            <Chip
-              label={t('files.sinceLastReview')}
-              icon={updateIcon}
-              isActive={isSinceVote}
-              onPress={onToggleSinceVote}
-            />
-          )}
-        </View>
-      </Toolbar>
+      {(changes ?? comparisonSinceVote) && (
+        <Toolbar>
+          <View style={styles.controls}>
+            <Text variant="label" color="mutedText">
+              {changes &&
+                t('files.progress', {
+                  viewedCount: changes.filter(isViewed).length,
+                  fileCount: changes.length,
+                })}
+            </Text>
+            {comparisonSinceVote && (
+              <Chip
+                label={t('files.sinceLastReview')}
+                icon={updateIcon}
+                isActive={isSinceVote}
+                onPress={onToggleSinceVote}
+              />
+            )}
+          </View>
+        </Toolbar>
+      )}
       <QueryList
         // The comparison is unknown until the pull request has loaded.
         query={comparison ? changesQuery : review.detailQuery}
