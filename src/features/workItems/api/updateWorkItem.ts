@@ -63,8 +63,7 @@ export async function updateWorkItem(
   try {
     return await patchWorkItem(client, update);
   } catch (error) {
-    // A relation operation holds an index, which any newer revision can shift.
-    if (toApiError(error).kind !== 'conflict' || update.rev === undefined || update.operations) {
+    if (toApiError(error).kind !== 'conflict' || update.rev === undefined) {
       throw error;
     }
     // If the check itself fails, the conflict stands.

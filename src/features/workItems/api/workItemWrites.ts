@@ -14,6 +14,9 @@ export interface WorkItemUpdate extends WorkItemReference {
   /** The revision that the user saw. When set, any later revision makes the update a conflict. */
   rev?: number;
   fields?: FieldChanges;
+}
+
+interface WorkItemPatch extends WorkItemUpdate {
   /** Further operations, such as those on relations. */
   operations?: PatchOperation[];
 }
@@ -50,7 +53,7 @@ export function createLinkOperation(
 
 export async function patchWorkItem(
   client: HttpClient,
-  { rev, fields = {}, operations = [], ...reference }: WorkItemUpdate,
+  { rev, fields = {}, operations = [], ...reference }: WorkItemPatch,
 ): Promise<WorkItemDetail> {
   const revisionTests = rev === undefined ? [] : [{ op: 'test', path: '/rev', value: rev }];
   const response = await client.patch<WorkItemResponse>(

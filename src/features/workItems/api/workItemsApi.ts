@@ -55,10 +55,9 @@ export const { useGetWorkItemQuery, useCreateWorkItemMutation, useUpdateWorkItem
       }),
       updateWorkItem: build.mutation<WorkItemDetail, WorkItemUpdate>({
         queryFn: createSaveFn(updateWorkItem),
-        // A link operation also changes the item at the other end.
-        invalidatesTags: invalidateOnSuccess(({ workItemId, operations }) => [
+        invalidatesTags: invalidateOnSuccess(({ workItemId }) => [
           WORK_ITEM_LIST_TAG,
-          operations ? ('WorkItem' as const) : getTag('WorkItem', { workItemId }),
+          getTag('WorkItem', { workItemId }),
         ]),
       }),
     }),

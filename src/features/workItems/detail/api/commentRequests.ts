@@ -1,12 +1,15 @@
 import { decodeXML } from 'entities';
 import {
   apiPath,
+  createRecordOnce,
   mapIdentity,
   type HttpClient,
   type Identity,
   type IdentityResponse,
+  type OperationContext,
   type Page,
   type PageRequest,
+  type RetriableWrite,
 } from '../../../../shared/api';
 import type { WorkItemReference } from '../../api/workItemRequests';
 
@@ -28,6 +31,8 @@ export interface CommentReference extends WorkItemReference {
 export interface CommentText {
   markdown: string;
 }
+
+export type NewComment = WorkItemReference & CommentText & RetriableWrite;
 
 interface CommentResponse {
   id: number;
@@ -90,9 +95,21 @@ export async function fetchComments(
   };
 }
 
-export async function postComment(client: HttpClient, comment: WorkItemReference & CommentText) {
+async function postComment(client: HttpClient, comment: NewComment) {
   const body = { text: comment.markdown };
   return mapComment(await client.post(getCommentsPath(comment), body, WRITE_OPTIONS));
+}
+
+export function createComment(client: HttpClient, comment: NewComment, context: OperationContext) {
+  return createRecordOnce(context, comment, {
+    createRecord: () => postComment(client, comment),
+    async fetchEqualRecords() {
+      const { items } = await fetchComments(client, { queryArg: comment, pageParam: null });
+      return items
+        .filter(({ markdown }) => markdown === comment.markdown)
+        .map(record => ({ record, author: record.author, createdDate: record.createdDate }));
+    },
+  });
 }
 
 export async function patchComment(client: HttpClient, comment: CommentReference & CommentText) {

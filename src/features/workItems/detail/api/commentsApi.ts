@@ -3,17 +3,19 @@ import {
   createQueryFn,
   invalidateOnSuccess,
   type HttpClient,
+  type OperationContext,
   type Page,
 } from '../../../../shared/api';
 import { getTag, taggedApi, WORK_ITEM_LIST_TAG } from '../../api/tags';
 import type { WorkItemReference } from '../../api/workItemRequests';
 import {
+  createComment,
   deleteComment,
   fetchComments,
   patchComment,
-  postComment,
   type CommentReference,
   type CommentText,
+  type NewComment,
   type WorkItemComment,
 } from './commentRequests';
 
@@ -37,13 +39,13 @@ const commentsApi = taggedApi.injectEndpoints({
 
 /** Defines a mutation whose result shows at once: `applyResult` writes it into the loaded pages. */
 function defineCommentWrite<Result, Argument extends WorkItemReference>(
-  sendWrite: (client: HttpClient, argument: Argument) => Promise<Result>,
+  sendWrite: (client: HttpClient, argument: Argument, context: OperationContext) => Promise<Result>,
   applyResult: (pages: Page<WorkItemComment, string>[], result: Result, argument: Argument) => void,
 ) {
   return {
-    queryFn: createQueryFn(async (client, argument: Argument, { dispatch }) => {
-      const result = await sendWrite(client, argument);
-      dispatch(
+    queryFn: createQueryFn(async (client, argument: Argument, context) => {
+      const result = await sendWrite(client, argument, context);
+      context.dispatch(
         commentsApi.util.updateQueryData('listWorkItemComments', argument, ({ pages }) => {
           applyResult(pages, result, argument);
         }),
@@ -66,8 +68,12 @@ export const {
   useDeleteWorkItemCommentMutation,
 } = commentsApi.injectEndpoints({
   endpoints: build => ({
-    addWorkItemComment: build.mutation<WorkItemComment, WorkItemReference & CommentText>(
-      defineCommentWrite(postComment, (pages, comment) => pages[0]?.items.unshift(comment)),
+    addWorkItemComment: build.mutation<WorkItemComment, NewComment>(
+      defineCommentWrite(createComment, ([firstPage], comment) => {
+        if (firstPage?.items.every(({ id }) => id !== comment.id)) {
+          firstPage.items.unshift(comment);
+        }
+      }),
     ),
     editWorkItemComment: build.mutation<WorkItemComment, CommentReference & CommentText>(
       defineCommentWrite(patchComment, (pages, comment) => {

@@ -1,10 +1,23 @@
-import { apiPath, createQueryFn, type HttpClient } from '../../../../shared/api';
+import {
+  apiPath,
+  createQueryFn,
+  invalidateOnSuccess,
+  toApiError,
+  type HttpClient,
+  type OperationContext,
+} from '../../../../shared/api';
 import { splitCommitMessage } from '../../../repos';
 import { WORK_ITEM_LIST_TAG } from '../../api/tags';
-import { fetchWorkItems } from '../../api/workItemRequests';
-import { workItemsApi } from '../../api/workItemsApi';
-import type { WorkItem } from '../../model/workItem';
-import type { ArtifactLink } from '../model/links';
+import { fetchWorkItem, fetchWorkItems, type WorkItemReference } from '../../api/workItemRequests';
+import { createSaveFn, workItemsApi } from '../../api/workItemsApi';
+import { createLinkOperation, patchWorkItem } from '../../api/workItemWrites';
+import type { WorkItem, WorkItemDetail } from '../../model/workItem';
+import { getLinks, LINK_RELATIONS, type ArtifactLink, type LinkType } from '../model/links';
+
+interface NewLink extends WorkItemReference {
+  linkType: LinkType;
+  targetId: number;
+}
 
 /** Returns null for a kind of link whose target has no title. */
 async function fetchArtifactTitle(client: HttpClient, link: ArtifactLink): Promise<string | null> {
@@ -28,7 +41,33 @@ async function fetchArtifactTitle(client: HttpClient, link: ArtifactLink): Promi
   }
 }
 
-export const { useListLinkedWorkItemsQuery, useGetArtifactTitleQuery } =
+function hasLink({ relations, project }: WorkItemDetail, { linkType, targetId }: NewLink): boolean {
+  return getLinks(relations, project).some(
+    link => link.kind === 'workItem' && link.workItemId === targetId && link.linkType === linkType,
+  );
+}
+
+/** Also succeeds when the link exists, as after an attempt whose response was lost. */
+async function addLink(
+  client: HttpClient,
+  newLink: NewLink,
+  { scope }: OperationContext,
+): Promise<WorkItemDetail> {
+  const { linkType, targetId, ...reference } = newLink;
+  const operations = [createLinkOperation(scope.organization, LINK_RELATIONS[linkType], targetId)];
+  try {
+    return await patchWorkItem(client, { ...reference, operations });
+  } catch (error) {
+    const isRefused = toApiError(error).kind === 'badRequest';
+    const workItem = isRefused && (await fetchWorkItem(client, reference));
+    if (!workItem || !hasLink(workItem, newLink)) {
+      throw error;
+    }
+    return workItem;
+  }
+}
+
+export const { useListLinkedWorkItemsQuery, useGetArtifactTitleQuery, useAddWorkItemLinkMutation } =
   workItemsApi.injectEndpoints({
     endpoints: build => ({
       listLinkedWorkItems: build.query<WorkItem[], { ids: number[] }>({
@@ -37,6 +76,11 @@ export const { useListLinkedWorkItemsQuery, useGetArtifactTitleQuery } =
       }),
       getArtifactTitle: build.query<string | null, ArtifactLink>({
         queryFn: createQueryFn(fetchArtifactTitle),
+      }),
+      addWorkItemLink: build.mutation<WorkItemDetail, NewLink>({
+        queryFn: createSaveFn(addLink),
+        // A link also changes the item at the other end.
+        invalidatesTags: invalidateOnSuccess(() => [WORK_ITEM_LIST_TAG, 'WorkItem' as const]),
       }),
     }),
   });

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScope } from '../../../../shared/api';
 import { useAsyncAction, useDebouncedValue } from '../../../../shared/hooks';
 import { OptionSheet, showErrorToast, showToast } from '../../../../shared/ui';
-import { useUpdateWorkItemMutation } from '../../api/workItemsApi';
-import { createLinkOperation } from '../../api/workItemWrites';
 import { WorkItemTypeIcon } from '../../components/WorkItemTypeIcon';
 import { useListWorkItemsInfiniteQuery } from '../../list/api/workListApi';
 import type { WorkItem } from '../../model/workItem';
-import { LINK_RELATIONS, type LinkType } from '../model/links';
+import { useAddWorkItemLinkMutation } from '../api/linksApi';
+import type { LinkType } from '../model/links';
 
 interface LinkTargetSheetProps {
   workItem: WorkItem;
@@ -21,9 +19,8 @@ interface LinkTargetSheetProps {
 /** Searches the project by title or id, and links `workItem` to the chosen item. */
 export function LinkTargetSheet({ workItem, linkType, linkedIds, onClose }: LinkTargetSheetProps) {
   const { t } = useTranslation('workItemDetail');
-  const { organization } = useScope();
   const { id: workItemId, project } = workItem;
-  const [updateWorkItem] = useUpdateWorkItemMutation();
+  const [addWorkItemLink] = useAddWorkItemLinkMutation();
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
   const candidatesQuery = useListWorkItemsInfiniteQuery({ project, filters: {}, searchText });
@@ -44,8 +41,7 @@ export function LinkTargetSheet({ workItem, linkType, linkedIds, onClose }: Link
     }));
 
   async function addLink(targetId: number) {
-    const operations = [createLinkOperation(organization, LINK_RELATIONS[linkType], targetId)];
-    await updateWorkItem({ project, workItemId, operations }).unwrap();
+    await addWorkItemLink({ project, workItemId, linkType, targetId }).unwrap();
     showToast({ message: t('links.added', { id: targetId }) });
   }
 

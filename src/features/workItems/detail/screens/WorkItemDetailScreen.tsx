@@ -58,8 +58,8 @@ export function WorkItemDetailScreen({ route, navigation }: ScreenProps<'WorkIte
     return Promise.all([itemQuery.refetch(), commentsQuery.refetch()]);
   }
 
-  async function handleComment(markdown: string) {
-    await addComment({ project, workItemId, markdown }).unwrap();
+  async function handleComment(markdown: string, attemptTimes: number[]) {
+    await addComment({ project, workItemId, markdown, attemptTimes }).unwrap();
     // The next frame has laid the new comment out.
     requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   }
