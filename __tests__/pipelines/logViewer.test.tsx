@@ -1,8 +1,10 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { advanceRun } from '../../dev/server/pipelines/execution';
 import { pressButton, pressControl } from '../support/app';
-import { advancePollInterval, openRun, prepareRun } from '../support/pipelines';
+import { advancePollInterval, openRun, POLL_INTERVAL_MS, prepareRun } from '../support/pipelines';
 
+const SETTLING_INTERVAL_COUNT = 6;
+const WORK_ITEM_LINK = 'pipit://dev.azure.com/northwind/Storefront/_workitems/edit/116';
 const LOG_TEXT_REQUEST = { pathPattern: 'logs/\\d+' };
 
 async function findLog() {
@@ -118,15 +120,40 @@ test('does not download an unchanged log again', async () => {
   expect(server.getRequests(LOG_TEXT_REQUEST)).toHaveLength(1);
 });
 
-test('polls nothing in the background', async () => {
-  const { server, services, run } = await openLogOfActiveRun('Checkout');
+/** Returns how many requests for the run the next poll interval causes. */
+async function countPollRequests({ server, run }) {
+  async function countRequests() {
+    // A round trip of our own lets the requests that the app has already sent arrive.
+    await fetch(`${server.url}/_control/overrides`, { method: 'DELETE' });
+    return server.getRequests({ pathPattern: `builds/${run.id}` }).length;
+  }
+
+  const initialCount = await countRequests();
+  await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
+  return (await countRequests()) - initialCount;
+}
+
+/** Lets the last responses, and the refetches that they cause, finish. */
+async function waitUntilIdle(app) {
+  for (let intervalCount = 0; intervalCount < SETTLING_INTERVAL_COUNT; intervalCount += 1) {
+    await countPollRequests(app);
+  }
+}
+
+test.each([
+  ['in the background', ({ services }) => act(() => services.appLifecycle.emitValue(false))],
+  [
+    'under another screen',
+    ({ services }) => act(() => services.urlHandler.emitValue(WORK_ITEM_LINK)),
+  ],
+  ['once the run has completed', ({ run }) => advanceRun(run)],
+])('stops polling %s', async (_condition, applyCondition) => {
+  const app = await openLogOfActiveRun('Checkout');
   await findLog();
-  const countRequests = () => server.getRequests({ pathPattern: `builds/${run.id}` }).length;
-  act(() => services.appLifecycle.emitValue(false));
-  const initialCount = countRequests();
+  expect(await countPollRequests(app)).toBeGreaterThan(0);
 
-  advancePollInterval();
-  advancePollInterval();
+  applyCondition(app);
+  await waitUntilIdle(app);
 
-  expect(countRequests()).toBe(initialCount);
+  expect(await countPollRequests(app)).toBe(0);
 });

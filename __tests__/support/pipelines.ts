@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { listRuns } from '../../dev/server/pipelines/store';
 import { openProjectTab, prepareApp, pressButton } from './app';
 
-const POLL_INTERVAL_MS = 5000;
+export const POLL_INTERVAL_MS = 5000;
 
 const RUN_PREDICATES = {
   running: run => run.status === 'inProgress' && !run.approval,
