@@ -10,6 +10,8 @@ import {
 import type { SectionContent } from '../model/inboxEntry';
 
 const MAX_WORK_ITEM_COUNT = 200;
+/** A project's types are about 500 KB, too much to download at every launch. */
+const TYPES_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
 function isOpen(workItem: WorkItem, types: WorkItemType[] = []): boolean {
   const type = types.find(({ name }) => name === workItem.type);
@@ -35,7 +37,9 @@ async function fetchOpenWorkItems(
 
   const projects = [...new Set(workItems.map(({ project }) => project))];
   const projectTypes = await Promise.all(
-    projects.map(project => readQuery(context, processApi.endpoints.listWorkItemTypes, project)),
+    projects.map(project =>
+      readQuery(context, processApi.endpoints.listWorkItemTypes, project, TYPES_MAX_AGE_MS),
+    ),
   );
   return workItems.filter(workItem =>
     isOpen(workItem, projectTypes[projects.indexOf(workItem.project)]),
