@@ -18,6 +18,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         -webkit-font-smoothing: antialiased;

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 
 /** The width that the buttons on both sides of the title can take. */
-const BUTTONS_WIDTH_DP = 190;
+const BUTTONS_WIDTH_DP = 160;
 /** The native header has a fixed height. */
 const MAX_FONT_SCALE = 1.15;
 

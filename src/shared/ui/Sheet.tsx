@@ -1,8 +1,9 @@
 import closeIcon from '@iconify-icons/material-symbols/close-rounded';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useDebouncedValue } from '../hooks';
 import { defineStyles, radii, spacing } from '../theme';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { IconButton } from './IconButton';
@@ -27,6 +28,10 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
   const styles = useStyles();
   const sheetRef = useRef<ActionSheetRef>(null);
   const onClosedRef = useRef<() => void>(undefined);
+  // The library positions the sheet when its size changes, and during a rotation it still has the
+  // old window height. Changing the size again afterwards makes it use the new one.
+  const { height: windowHeight } = useWindowDimensions();
+  const isRotating = useDebouncedValue(windowHeight) !== windowHeight;
 
   useEffect(() => sheetRef.current?.show(), []);
 
@@ -53,7 +58,7 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
       indicatorStyle={styles.handle}
       onClose={handleHidden}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, isRotating && styles.rotatingHeader]}>
         <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
@@ -95,6 +100,7 @@ const useStyles = defineStyles(colors => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xxs,
   },
+  rotatingHeader: { marginTop: 1 },
   title: { flex: 1 },
   body: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xxs },
   fullWidthBody: { paddingBottom: spacing.sm },

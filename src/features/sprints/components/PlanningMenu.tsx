@@ -1,5 +1,5 @@
 import personIcon from '@iconify-icons/material-symbols/person-outline-rounded';
-import sprintIcon from '@iconify-icons/material-symbols/sprint-rounded';
+import sprintIcon from '@iconify-icons/material-symbols/date-range-outline-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Identity } from '../../../shared/api';

@@ -1,4 +1,4 @@
-import sprintIcon from '@iconify-icons/material-symbols/sprint-rounded';
+import sprintIcon from '@iconify-icons/material-symbols/date-range-outline-rounded';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { ListSectionHeader, ListSkeleton, QueryList } from '../../../shared/ui';

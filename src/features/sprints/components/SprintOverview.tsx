@@ -1,4 +1,4 @@
-import sprintIcon from '@iconify-icons/material-symbols/sprint-rounded';
+import sprintIcon from '@iconify-icons/material-symbols/date-range-outline-rounded';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../../../shared/api';

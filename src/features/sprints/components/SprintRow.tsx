@@ -1,7 +1,7 @@
 import chevronIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
 import pastIcon from '@iconify-icons/material-symbols/event-available-outline-rounded';
 import futureIcon from '@iconify-icons/material-symbols/event-upcoming-outline-rounded';
-import currentIcon from '@iconify-icons/material-symbols/sprint-rounded';
+import currentIcon from '@iconify-icons/material-symbols/date-range-outline-rounded';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { Badge, Icon, IconTile, ListRow } from '../../../shared/ui';
