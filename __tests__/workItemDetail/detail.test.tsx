@@ -161,6 +161,21 @@ test('restores a deleted item with Undo', async () => {
   expect(await screen.findByText(STORY.title)).toBeOnTheScreen();
 });
 
+test('offers Undo for a deletion whose sheet was dismissed before the response', async () => {
+  const { server } = await openWorkItem(TASK);
+  const releaseDeletion = server.holdRequests({ method: 'DELETE' });
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await screen.findByText(/recycle bin/);
+  await pressButton('Delete');
+  await pressButton('Close');
+  await waitFor(() => expect(screen.queryAllByText(/recycle bin/).length).toBe(0));
+
+  releaseDeletion();
+
+  expect(await screen.findByText('Undo')).toBeOnTheScreen();
+});
+
 test('deletes a test case permanently, after a warning', async () => {
   const app = await prepareApp();
   const fields = { 'System.WorkItemType': 'Test Case', 'System.State': 'Design' };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isTransientError } from '../api';
 import { useAsyncAction, useIsMountedRef } from '../hooks';
+import { useStackNavigation } from '../navigation/routes';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { MutationButton } from './MutationButton';
@@ -30,6 +31,7 @@ interface ConfirmSheetProps<Result> extends SheetProps {
 
 function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const closeSheet = useCloseSheet();
   const [error, setError] = useState<unknown>();
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -41,10 +43,14 @@ function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
     setError(undefined);
     const result = await props.onConfirm();
     setIsConfirmed(true);
-    closeSheet(() => props.onConfirmed?.(result));
+    // The user can dismiss the sheet while the action is pending.
+    if (isMountedRef.current) {
+      closeSheet(() => props.onConfirmed?.(result));
+    } else if (navigation.isFocused()) {
+      props.onConfirmed?.(result);
+    }
   }
 
-  // The user can dismiss the sheet while the action is pending.
   const { runAction, isPending } = useAsyncAction(confirmAction, failure =>
     isMountedRef.current ? setError(failure) : showErrorToast(failure),
   );
