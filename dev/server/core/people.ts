@@ -21,6 +21,12 @@ export const PEOPLE: Person[] = peopleFixture.map(({ alias, displayName }) => ({
   uniqueName: `${alias}@northwind.example`,
 }));
 
+/** The author of system comments, and the requester of triggered runs. */
+export const SERVICE_IDENTITY = {
+  id: createGuid('identity/service'),
+  displayName: 'Microsoft.VisualStudio.Services.TFS',
+};
+
 export function getPerson(alias: string): Person {
   const person = PEOPLE.find(candidate => candidate.alias === alias);
   if (!person) {

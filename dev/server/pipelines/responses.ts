@@ -1,13 +1,7 @@
-import { createGuid } from '../core/guid';
 import { toProjectRef } from '../core/organizations';
-import { toIdentityRef } from '../core/people';
+import { SERVICE_IDENTITY, toIdentityRef } from '../core/people';
 import type { Commit } from '../repos/git';
 import type { Definition, Run } from './types';
-
-const SERVICE_IDENTITY = {
-  id: createGuid('identity/service'),
-  displayName: 'Microsoft.VisualStudio.Services.TFS',
-};
 
 export function toIsoTime(time: number | undefined): string | undefined {
   return time === undefined ? undefined : new Date(time).toISOString();

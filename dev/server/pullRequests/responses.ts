@@ -1,6 +1,5 @@
-import { createGuid } from '../core/guid';
 import { toTeamIdentityRef } from '../core/organizations';
-import { toIdentityRef, type Person } from '../core/people';
+import { SERVICE_IDENTITY, toIdentityRef, type Person } from '../core/people';
 import type { Change } from '../repos/changes';
 import { toChangeEntry } from '../repos/responses';
 import { getIteration } from './iterations';
@@ -16,11 +15,6 @@ import {
 import { isThreadDeleted } from './threads';
 
 const MAX_LISTED_DESCRIPTION_LENGTH = 400;
-
-const SERVICE_IDENTITY = {
-  id: createGuid('identity/service'),
-  displayName: 'Microsoft.VisualStudio.Services.TFS',
-};
 
 function toPersonRef(person: Person, { repository }: PullRequest) {
   return toIdentityRef(person, repository.project.organization.name);

@@ -1,2 +1,2 @@
-export { convertMarkdownToHtml, MENTION_PATTERN } from './markdown';
+export { convertMarkdownToHtml, MENTION_PATTERN, URL_PATTERN } from './markdown';
 export { RichText } from './RichText';

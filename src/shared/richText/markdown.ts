@@ -9,6 +9,9 @@ export interface MarkdownOptions {
 
 /** Matches `@<identity id>`, the service's Markdown form of a mention. */
 export const MENTION_PATTERN = /@<([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})>/gi;
+/** Matches a bare URL, without the punctuation that follows it in a sentence. */
+export const URL_PATTERN = /https?:\/\/[!#-;=?-~]*[\w/=#]/;
+
 const LEADING_MENTION_PATTERN = new RegExp(`^${MENTION_PATTERN.source}`, 'i');
 
 const VOID_TAGS = ['br', 'col', 'hr', 'img', 'input', 'source'];

@@ -8,6 +8,7 @@ import {
   type NodeWithChildren,
 } from '@native-html/render';
 import { DomUtils } from 'htmlparser2';
+import { URL_PATTERN } from './markdown';
 
 type ChildNode = Element['children'][number];
 
@@ -26,8 +27,9 @@ const CLASS_BY_INLINE_STYLE = Object.entries({
   strikethrough: /text-decoration(?:-line)?:[^;]*line-through/i,
 });
 
+const REFERENCE_PATTERN = /(?<![\w&/#!])[#!][1-9]\d{0,8}\b/;
 /** Matches a URL, `#123` or `!45`. The single capture group makes `split` keep the matches. */
-const LINK_PATTERN = /(https?:\/\/[!#-;=?-~]*[\w/=#]|(?<![\w&/#!])[#!][1-9]\d{0,8}\b)/;
+const LINK_PATTERN = new RegExp(`(${URL_PATTERN.source}|${REFERENCE_PATTERN.source})`);
 
 function linkifyText(text: string): ChildNode[] {
   return text

@@ -5,6 +5,7 @@ import {
   type HttpClient,
   type OperationContext,
 } from '../../../shared/api';
+import { getBranchRefName } from '../../repos';
 import type { CompletionOptions } from '../model/completion';
 import type { Iteration } from '../model/iteration';
 import type { PullRequest, PullRequestKey, Reviewer, Vote } from '../model/pullRequest';
@@ -116,8 +117,8 @@ async function postPullRequest(
     apiPath`/${project}/_apis/git/repositories/${repository}/pullrequests`,
     {
       ...fields,
-      sourceRefName: `refs/heads/${sourceBranch}`,
-      targetRefName: `refs/heads/${targetBranch}`,
+      sourceRefName: getBranchRefName(sourceBranch),
+      targetRefName: getBranchRefName(targetBranch),
       reviewers: reviewerIds.map(id => ({ id })),
     },
   );
@@ -144,8 +145,8 @@ async function findEqualPullRequest(
   const listed = ownPullRequests.find(
     ({ repositoryId, repositoryName, sourceRefName, targetRefName }) =>
       [repositoryId, repositoryName].includes(repository) &&
-      sourceRefName === `refs/heads/${sourceBranch}` &&
-      targetRefName === `refs/heads/${targetBranch}`,
+      sourceRefName === getBranchRefName(sourceBranch) &&
+      targetRefName === getBranchRefName(targetBranch),
   );
   // Lists truncate the description.
   const existing = listed && (await fetchPullRequestById(client, listed.id));

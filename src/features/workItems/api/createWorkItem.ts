@@ -6,6 +6,7 @@ import {
   type RetriableWrite,
 } from '../../../shared/api';
 import { FIELD } from '../model/fieldNames';
+import { LINK_RELATIONS } from '../model/linkTypes';
 import { quoteWiqlString } from '../model/wiql';
 import type { FieldChanges, WorkItem, WorkItemDetail } from '../model/workItem';
 import { mapWorkItemDetail, type WorkItemResponse } from './workItemMappers';
@@ -23,8 +24,6 @@ export interface NewWorkItem extends RetriableWrite {
   fields: FieldChanges;
   parentId?: number;
 }
-
-const PARENT_LINK = 'System.LinkTypes.Hierarchy-Reverse';
 
 /** Returns the item that an earlier attempt created although its response never arrived. */
 async function findCreatedItem(
@@ -60,7 +59,9 @@ export async function createWorkItem(
     return patchWorkItem(client, { project, workItemId: createdItem.id, fields });
   }
   const fieldOperations = toFieldOperations(fields, 'add').filter(({ op }) => op === 'add');
-  const links = parentId ? [createLinkOperation(scope.organization, PARENT_LINK, parentId)] : [];
+  const links = parentId
+    ? [createLinkOperation(scope.organization, LINK_RELATIONS.parent, parentId)]
+    : [];
   const response = await client.post<WorkItemResponse>(
     apiPath`/${project}/_apis/wit/workitems/$${type}`,
     [...fieldOperations, ...links],

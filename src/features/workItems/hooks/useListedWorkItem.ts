@@ -3,7 +3,7 @@ import { WORK_ITEM_LIST_TAG } from '../api/tags';
 import { workItemsApi } from '../api/workItemsApi';
 import type { WorkItem } from '../model/workItem';
 
-interface ApiState {
+interface WorkItemsApiState {
   api: ReturnType<typeof workItemsApi.reducer>;
 }
 
@@ -28,7 +28,10 @@ function findWorkItem(value: unknown, workItemId: number): WorkItem | undefined 
   return undefined;
 }
 
-function selectListedWorkItem({ api }: ApiState, workItemId: number): WorkItem | undefined {
+function selectListedWorkItem(
+  { api }: WorkItemsApiState,
+  workItemId: number,
+): WorkItem | undefined {
   return workItemsApi.util
     .selectInvalidatedBy({ api }, [WORK_ITEM_LIST_TAG])
     .flatMap(
@@ -39,6 +42,6 @@ function selectListedWorkItem({ api }: ApiState, workItemId: number): WorkItem |
 
 /** Returns the newest copy of an item in the loaded lists, to show while its own query loads. */
 export function useListedWorkItem(workItemId: number): WorkItem | undefined {
-  const store = useStore<ApiState>();
+  const store = useStore<WorkItemsApiState>();
   return selectListedWorkItem(store.getState(), workItemId);
 }

@@ -11,8 +11,9 @@ import { WORK_ITEM_LIST_TAG } from '../../api/tags';
 import { fetchWorkItem, fetchWorkItems, type WorkItemReference } from '../../api/workItemRequests';
 import { createSaveFn, workItemsApi } from '../../api/workItemsApi';
 import { createLinkOperation, patchWorkItem } from '../../api/workItemWrites';
+import { LINK_RELATIONS, type LinkType } from '../../model/linkTypes';
 import type { WorkItem, WorkItemDetail } from '../../model/workItem';
-import { getLinks, LINK_RELATIONS, type ArtifactLink, type LinkType } from '../model/links';
+import { getLinks, type ArtifactLink } from '../model/links';
 
 interface NewLink extends WorkItemReference {
   linkType: LinkType;

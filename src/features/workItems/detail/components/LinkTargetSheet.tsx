@@ -4,9 +4,9 @@ import { useAsyncAction, useDebouncedValue } from '../../../../shared/hooks';
 import { OptionSheet, showErrorToast, showToast } from '../../../../shared/ui';
 import { WorkItemTypeIcon } from '../../components/WorkItemTypeIcon';
 import { useListWorkItemsInfiniteQuery } from '../../list/api/workListApi';
+import type { LinkType } from '../../model/linkTypes';
 import type { WorkItem } from '../../model/workItem';
 import { useAddWorkItemLinkMutation } from '../api/linksApi';
-import type { LinkType } from '../model/links';
 
 interface LinkTargetSheetProps {
   workItem: WorkItem;

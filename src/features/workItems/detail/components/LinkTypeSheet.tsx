@@ -5,8 +5,8 @@ import childIcon from '@iconify-icons/material-symbols/subdirectory-arrow-right-
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../../shared/navigation/routes';
 import { MenuSheet, type MenuAction } from '../../../../shared/ui';
+import { LINK_RELATIONS, type LinkType } from '../../model/linkTypes';
 import type { WorkItemDetail } from '../../model/workItem';
-import { LINK_RELATIONS, type LinkType } from '../model/links';
 
 const LINK_OPTIONS = [
   { linkType: 'child', icon: childIcon },

@@ -1,16 +1,7 @@
 import { decodeUrlSegment } from '../../../../shared/utils/decodeUrlSegment';
 import { getShortCommitId } from '../../../repos';
+import { LINK_RELATIONS, LINK_TYPES, type LinkType } from '../../model/linkTypes';
 import type { WorkItemRelation } from '../../model/workItem';
-
-/** In display order. Links of other types follow them. */
-export const LINK_RELATIONS = {
-  parent: 'System.LinkTypes.Hierarchy-Reverse',
-  child: 'System.LinkTypes.Hierarchy-Forward',
-  related: 'System.LinkTypes.Related',
-} as const;
-
-export type LinkType = keyof typeof LINK_RELATIONS;
-export const LINK_TYPES = Object.keys(LINK_RELATIONS) as LinkType[];
 
 export interface WorkItemLink {
   kind: 'workItem';

@@ -6,12 +6,13 @@ import { gfmTableToMarkdown } from 'mdast-util-gfm-table';
 import { gfmTaskListItemToMarkdown } from 'mdast-util-gfm-task-list-item';
 import { toMarkdown, type Handle, type Options } from 'mdast-util-to-markdown';
 import { parseFragment } from 'parse5';
+import { URL_PATTERN } from '../../../../shared/richText';
 import { blockHandlers, joinLines } from './blockHandlers';
 import { createInlineHandlers, type References } from './inlineHandlers';
 import type { Verbatim } from './verbatim';
 
 /** The capture group makes `split` keep the matches. */
-const URL_PATTERN = /(https?:\/\/[!#-;=?-~]*[\w/=#])/;
+const CAPTURED_URL_PATTERN = new RegExp(`(${URL_PATTERN.source})`);
 const INTRAWORD_ESCAPE_PATTERN = /(?<=[a-z\d])\\_(?=[a-z\d])/gi;
 
 /** Escapes text. A bare URL gets angle brackets, or its escapes would become part of the link. */
@@ -19,7 +20,7 @@ const serializeText: Handle = ({ value }: Text, parent, state, info) => {
   const isLinkText = parent?.type === 'link' || state.stack.includes('label');
   // A no-break space that ends a line is invisible, and hides a marker such as `-` from escaping.
   const text = info.after === '\n' ? value.trimEnd() : value;
-  const parts = isLinkText ? [text] : text.split(URL_PATTERN);
+  const parts = isLinkText ? [text] : text.split(CAPTURED_URL_PATTERN);
   return parts
     .map((part, index) => {
       const before = index === 0 ? info.before : '>';
