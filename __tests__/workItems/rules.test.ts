@@ -51,8 +51,11 @@ test("does not take the id from another organization's link", () => {
   expect(parseSearch(link, 'northwind').workItemId).toBeUndefined();
 });
 
-test('accepts a title of 255 characters and refuses one of 256', () => {
+test('accepts a title of 255 characters', () => {
   expect(parseFieldText(TITLE_FIELD, 'a'.repeat(255))).toEqual({ value: 'a'.repeat(255) });
+});
+
+test('refuses a title of 256 characters', () => {
   expect(parseFieldText(TITLE_FIELD, 'a'.repeat(256))).toEqual({ error: 'tooLong' });
 });
 

@@ -10,14 +10,12 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, typography } from '../theme';
-import { useBottomInset } from '../ui';
+import { COMMENT_LIST_DRAW_DISTANCE_DP, useBottomInset } from '../ui';
 import { createChunks, getAnchorChunkIndex, type Chunk } from './chunks';
 import { ViewportRow } from './ViewportRow';
 
 /** Keeps a few lines of context above the row that is scrolled to. */
 const SCROLL_PARAMS = { viewOffset: -5 * typography.code.lineHeight };
-/** Keeps a row's edit sheet mounted while the keyboard shrinks the list. */
-const DRAW_DISTANCE_DP = 600;
 
 export interface CodeViewerHandle {
   /** `rowIndex` refers to the next render's rows, so the same handler can also change `rows`. */
@@ -32,12 +30,11 @@ export interface ChunkedListProps<Row> {
   initialRowIndex?: number;
   /** Scrolls with the rows, at the viewport's width. */
   header?: ReactNode;
-  footer?: ReactNode;
   testID?: string;
 }
 
 export function ChunkedList<Row>(props: ChunkedListProps<Row>) {
-  const { ref, rows, renderRow, initialRowIndex = 0, header, footer, testID } = props;
+  const { ref, rows, renderRow, initialRowIndex = 0, header, testID } = props;
   const paddingBottom = spacing.sm + useBottomInset();
   const listRef = useRef<FlashListRef<Chunk>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -61,13 +58,12 @@ export function ChunkedList<Row>(props: ChunkedListProps<Row>) {
       testID={testID}
       data={createChunks(rows.length, anchor?.rowIndex ?? 0)}
       keyExtractor={(_chunk, chunkIndex) => String(chunkIndex)}
-      drawDistance={DRAW_DISTANCE_DP}
+      drawDistance={COMMENT_LIST_DRAW_DISTANCE_DP}
       indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={<ViewportRow>{header}</ViewportRow>}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={<ViewportRow>{footer}</ViewportRow>}
       contentContainerStyle={{ paddingBottom }}
       onLoad={() => setIsLoaded(true)}
       renderItem={({ item: { startIndex, endIndex } }) => (

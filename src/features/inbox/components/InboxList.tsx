@@ -71,9 +71,7 @@ export function InboxList() {
       case 'loading':
         return <ListSkeleton rowCount={1} hasSecondCaption />;
       case 'error':
-        return (
-          <ErrorNotice error={row.error} style={styles.error} onRetry={row.section.query.refetch} />
-        );
+        return <ErrorNotice error={row.error} isFullWidth onRetry={row.section.query.refetch} />;
       case 'entry':
         return <InboxEntryRow entry={row.entry} onOpenApproval={setOpenApproval} />;
     }
@@ -109,6 +107,5 @@ export function InboxList() {
 }
 
 const styles = StyleSheet.create({
-  error: { borderRadius: 0, paddingHorizontal: spacing.lg },
   scopeNote: { padding: spacing.xl, textAlign: 'center' },
 });

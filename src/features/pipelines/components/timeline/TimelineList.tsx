@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../../../shared/navigation/routes';
 import { spacing } from '../../../../shared/theme';
-import { Section, useBottomInset, useRefreshControl } from '../../../../shared/ui';
+import {
+  NO_SCROLL_ANCHORING,
+  Section,
+  useBottomInset,
+  useRefreshControl,
+} from '../../../../shared/ui';
 import type { TimelineNode, TimelineReference } from '../../model/timeline';
 import {
   getTimelineRows,
@@ -15,9 +20,6 @@ import {
 } from '../../model/timelineRows';
 import { LinkRow } from './LinkRow';
 import { NodeRow } from './NodeRow';
-
-// Anchoring would hold the first row still, and push the header up as its sections arrive.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface TimelineListProps {
   timeline: TimelineReference;

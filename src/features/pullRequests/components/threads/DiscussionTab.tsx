@@ -8,6 +8,7 @@ import { spacing } from '../../../../shared/theme';
 import {
   Chip,
   ChipRow,
+  COMMENT_LIST_DRAW_DISTANCE_DP,
   EmptyState,
   NO_SCROLL_ANCHORING,
   QueryView,
@@ -27,9 +28,6 @@ import { ReplySheet } from './ReplySheet';
 import { SystemEventRow } from './SystemEventRow';
 import { ThreadCard } from './ThreadCard';
 import { ThreadLocation } from './ThreadLocation';
-
-/** Taller than a keyboard, so that a comment stays mounted while its edit sheet is open. */
-const DRAW_DISTANCE_DP = 600;
 
 interface DiscussionRowProps {
   review: Review;
@@ -108,7 +106,7 @@ export function DiscussionTab({ review, filter, onFilterChange }: DiscussionTabP
             <FlashList
               ref={listRef}
               data={threads}
-              drawDistance={DRAW_DISTANCE_DP}
+              drawDistance={COMMENT_LIST_DRAW_DISTANCE_DP}
               keyExtractor={thread => String(thread.id)}
               getItemType={thread => thread.kind}
               ListHeaderComponent={filterChips}
