@@ -1,10 +1,13 @@
 import chevronIcon from '@iconify-icons/material-symbols/keyboard-arrow-down-rounded';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { defineStyles, MIN_TOUCH_TARGET_DP, radii, spacing } from '../theme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_WIDTH_DP = 240;
+const MAX_WIDTH_SCALE = 1.3;
 
 interface ChipProps {
   label: string;
@@ -23,6 +26,7 @@ interface ChipProps {
 export function Chip(props: ChipProps) {
   const { label, accessibilityLabel, icon, isActive = false, opensSheet = false, onPress } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const iconColor = isActive ? 'primary' : 'mutedText';
 
   return (
@@ -30,7 +34,7 @@ export function Chip(props: ChipProps) {
       aria-label={accessibilityLabel ?? label}
       aria-selected={isActive}
       disabled={props.disabled}
-      style={styles.target}
+      style={[styles.target, { maxWidth: MAX_WIDTH_DP * Math.min(fontScale, MAX_WIDTH_SCALE) }]}
       onPress={() => onPress()}
     >
       <View style={[styles.chip, isActive && styles.active, opensSheet && styles.withChevron]}>
@@ -68,7 +72,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = defineStyles(colors => ({
-  target: { minHeight: MIN_TOUCH_TARGET_DP, maxWidth: 240, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_TARGET_DP, justifyContent: 'center' },
   chip: {
     minHeight: 32,
     flexDirection: 'row',

@@ -56,5 +56,5 @@ export function SprintSummary({ sprint, workItems }: SprintSummaryProps) {
 
 const styles = StyleSheet.create({
   metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  metric: { flexGrow: 1, flexBasis: 78 },
+  metric: { flexGrow: 1, minWidth: 78 },
 });
