@@ -51,3 +51,12 @@ export async function goOffline(page, server) {
   server.addOverride({ dropConnection: 'beforeRoute' });
   await page.evaluate(() => window.dispatchEvent(new Event('offline')));
 }
+
+export async function goOnline(page, server) {
+  server.clearOverrides();
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+}
+
+export function goBack(page) {
+  return page.getByRole('link', { name: /back$/ }).click();
+}
