@@ -4,6 +4,7 @@ import {
   fillField,
   GIFT_CARD_STORY,
   openItemEditor,
+  openWorkTab,
   saveAndWaitForDetail,
   selectOption,
   UPDATE_REQUEST,
@@ -25,6 +26,18 @@ test('sends only the changed field, with the revision that editing started from'
     { op: 'test', path: '/rev', value: baseRev },
     { op: 'add', path: '/fields/System.Title', value: NEW_TITLE },
   ]);
+});
+
+test('offers no type for an existing item that has not loaded', async () => {
+  const { goOffline } = await openWorkTab();
+  await screen.findByText(GIFT_CARD_STORY);
+  goOffline();
+
+  await pressButton(GIFT_CARD_STORY);
+  await pressButton('Edit');
+
+  await screen.findByText('Not available offline');
+  expect(screen.queryByLabelText('Type')).toBeNull();
 });
 
 test('removes a tag, the assignee and an estimate', async () => {

@@ -42,7 +42,7 @@ function FormSkeleton() {
 export function FormFields({ ref, editor, isLocked, onFieldLayout }: FormFieldsProps) {
   const { t } = useTranslation('workItems');
   const { width, fontScale } = useWindowDimensions();
-  const { form, fieldErrors, setInput, setType } = editor;
+  const { isNewItem, form, fieldErrors, setInput, setType } = editor;
   const { types, isLoaded, query } = editor.sources;
   const hasTwoColumns = width / fontScale >= TWO_COLUMN_WIDTH_DP;
   const typeOptions = types
@@ -51,7 +51,7 @@ export function FormFields({ ref, editor, isLocked, onFieldLayout }: FormFieldsP
 
   return (
     <FormContent ref={ref} contentContainerStyle={[styles.grid, isLocked && styles.locked]}>
-      {!form.workItem && (
+      {isNewItem && (
         <View style={styles.fullWidth}>
           <ChoiceControl
             label={t('fields.type')}

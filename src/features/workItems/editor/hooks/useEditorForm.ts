@@ -81,6 +81,7 @@ export function useEditorForm(params: EditorParams) {
   }
 
   return {
+    isNewItem: workItemId === undefined,
     parentId,
     sources,
     form,
