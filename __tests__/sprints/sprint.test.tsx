@@ -72,6 +72,15 @@ test.each([
   expect(await findTotal(TOTAL_HOURS - TASK.hours + hours)).toBeOnTheScreen();
 });
 
+test('closing a task from its menu removes its hours from the total', async () => {
+  await openCurrentSprint();
+
+  await pressButton(`Actions for #${TASK.id}`);
+  await selectOption('Change state', 'Closed');
+
+  expect(await findTotal(TOTAL_HOURS - TASK.hours)).toBeOnTheScreen();
+});
+
 test('refuses negative remaining work', async () => {
   const { user } = await openCurrentSprint();
 

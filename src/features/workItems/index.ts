@@ -3,6 +3,7 @@ export { WORK_ITEM_LIST_TAG } from './api/tags';
 export { fetchWorkItemIds, fetchWorkItems } from './api/workItemRequests';
 export { useUpdateWorkItemMutation, workItemsApi } from './api/workItemsApi';
 export { StateDot, StateLabel } from './components/StateLabel';
+export { StateSheet } from './components/StateSheet';
 export { WorkItemRow } from './components/WorkItemRow';
 export { WorkItemTypeIcon } from './components/WorkItemTypeIcon';
 export { useWorkItemType } from './hooks/useWorkItemType';

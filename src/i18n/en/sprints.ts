@@ -32,6 +32,7 @@ export const sprints = {
   },
   actions: {
     open: 'Actions for #{{id}}',
+    changeState: 'Change state',
     assign: 'Assign',
     moveToSprint: 'Move to sprint',
     assigned: 'Assigned #{{id}} to {{name}}',

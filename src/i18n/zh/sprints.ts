@@ -34,6 +34,7 @@ export const sprints: Translation<'sprints'> = {
   },
   actions: {
     open: '#{{id}} 的操作',
+    changeState: '更改状态',
     assign: '分配',
     moveToSprint: '移到冲刺',
     assigned: '已将 #{{id}} 分配给 {{name}}',

@@ -1,5 +1,6 @@
 import personIcon from '@iconify-icons/material-symbols/person-outline-rounded';
 import sprintIcon from '@iconify-icons/material-symbols/date-range-outline-rounded';
+import stateIcon from '@iconify-icons/material-symbols/published-with-changes-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Identity } from '../../../shared/api';
@@ -11,7 +12,7 @@ import {
   type SheetProps,
 } from '../../../shared/ui';
 import { IdentityPickerSheet } from '../../people';
-import { FIELD, type FieldChanges } from '../../workItems';
+import { FIELD, StateSheet, type FieldChanges } from '../../workItems';
 import type { PlanningMenuState } from '../hooks/usePlanningMenu';
 import type { SaveFields } from '../hooks/useWorkItemSaves';
 import type { TeamSettings } from '../model/team';
@@ -30,11 +31,14 @@ interface PlanningMenuProps {
   menu: PlanningMenuState;
   /** Listed above Assign and Move to sprint. */
   extraActions: SheetAction[];
+  /** A board omits it, because its columns set the state. */
+  hasStateAction?: boolean;
   onSave: SaveFields;
 }
 
 /** The actions on one item of a board or a sprint. */
-export function PlanningMenu({ team, menu, extraActions, onSave }: PlanningMenuProps) {
+export function PlanningMenu(props: PlanningMenuProps) {
+  const { team, menu, extraActions, hasStateAction, onSave } = props;
   const { t } = useTranslation('sprints');
   const { workItem } = menu;
   const { id } = workItem;
@@ -59,7 +63,28 @@ export function PlanningMenu({ team, menu, extraActions, onSave }: PlanningMenuP
     saveWithToast({ [FIELD.iterationPath]: path }, t('actions.moved', { id, name }));
   }
 
+  function handleSelectState(state: string) {
+    if (state !== workItem.state) {
+      saveWithToast({ [FIELD.state]: state }, t('actions.moved', { id, name: state }));
+    }
+  }
+
+  const stateAction: SheetAction = {
+    id: 'state',
+    label: t('actions.changeState'),
+    icon: stateIcon,
+    renderSheet: ({ onClose }) => (
+      <StateSheet
+        project={team.project}
+        type={workItem.type}
+        state={workItem.state}
+        onSelect={handleSelectState}
+        onClose={onClose}
+      />
+    ),
+  };
   const actions: SheetAction[] = [
+    ...(hasStateAction ? [stateAction] : []),
     ...extraActions,
     {
       id: 'assignee',

@@ -73,6 +73,7 @@ export function SprintScreen({ route }: ScreenProps<'Sprint'>) {
           team={team}
           menu={menu}
           extraActions={getExtraActions(menu.workItem)}
+          hasStateAction
           onSave={saveFields}
         />
       )}
