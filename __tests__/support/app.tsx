@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/services/createFakeServices';
 import { App } from '../../src/app/App';
 import { startTestServer } from './servers';
@@ -69,6 +69,11 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+/** Pops the screen that contains `element`, as the native back button does. */
+export function dismissScreen(element) {
+  fireEvent(element, 'dismissed', { nativeEvent: { dismissCount: 1 } });
 }
 
 /** Navigates from Projects to a tab of Project Home. */

@@ -1,6 +1,10 @@
 import type { Person } from '../core/people';
 import { deleteBranch, getBranchHead } from '../repos/git';
 import { findConflicts, mergeBranch } from '../repos/merge';
+import { applyPatch } from '../workItems/patch';
+import { getWorkItemType } from '../workItems/processes';
+import { listWorkItems } from '../workItems/store';
+import { toText } from '../workItems/workItem';
 import { addIteration, getIteration } from './iterations';
 import { findUnmetPolicy } from './policies';
 import { getCurrentTime, type PullRequest } from './pullRequest';
@@ -48,6 +52,17 @@ export function setStatus(
   });
 }
 
+function completeLinkedWorkItems({ repository, workItemIds }: PullRequest, actor: Person): void {
+  const linkedItems = listWorkItems(repository.project).filter(({ id }) =>
+    workItemIds.includes(id),
+  );
+  for (const item of linkedItems) {
+    const { states } = getWorkItemType(item.project, toText(item.fields['System.WorkItemType']));
+    const value = states.find(({ category }) => category === 'Completed')?.name;
+    applyPatch(item, [{ op: 'add', path: '/fields/System.State', value }], actor);
+  }
+}
+
 function mergePullRequest(pullRequest: PullRequest, actor: Person): void {
   const { id, title, repository, sourceBranch, targetBranch, completionOptions } = pullRequest;
   pullRequest.mergeCommit = mergeBranch(repository, {
@@ -59,6 +74,9 @@ function mergePullRequest(pullRequest: PullRequest, actor: Person): void {
   });
   if (completionOptions?.deleteSourceBranch) {
     deleteBranch(repository, sourceBranch);
+  }
+  if (completionOptions?.transitionWorkItems) {
+    completeLinkedWorkItems(pullRequest, actor);
   }
   setStatus(pullRequest, 'completed', actor);
 }

@@ -52,6 +52,7 @@ export interface Thread {
 export interface CompletionOptions {
   mergeStrategy?: string;
   deleteSourceBranch?: boolean;
+  transitionWorkItems?: boolean;
 }
 
 export interface PullRequest {

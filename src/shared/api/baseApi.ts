@@ -9,7 +9,7 @@ import { toApiError, type ApiError } from './apiError';
 import type { HttpClient } from './httpTypes';
 import type { Scope } from './scope';
 
-const STALE_AFTER_SECONDS = 30;
+export const STALE_AFTER_SECONDS = 30;
 const KEEP_UNUSED_SECONDS = 300;
 
 /** Features add their tag types and endpoints with `enhanceEndpoints` and `injectEndpoints`. */

@@ -12,6 +12,7 @@ export {
   baseApi,
   createQueryFn,
   invalidateOnSuccess,
+  STALE_AFTER_SECONDS,
   type ApiDispatch,
   type ApiState,
   type OperationContext,

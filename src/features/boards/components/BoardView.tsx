@@ -1,5 +1,6 @@
 import boardIcon from '@iconify-icons/material-symbols/view-kanban-outline-rounded';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnFocus } from '../../../shared/hooks';
 import { EmptyState, QueryView } from '../../../shared/ui';
 import { TeamView, type TeamSelection } from '../../sprints';
 import { useBoardSelection } from '../hooks/useBoardSelection';
@@ -9,6 +10,7 @@ import { BoardSkeleton } from './BoardSkeleton';
 export function BoardView({ selection }: { selection: TeamSelection }) {
   const { t } = useTranslation('boards');
   const { level, filter, boardQuery, setFilter } = useBoardSelection(selection);
+  useRefetchOnFocus(boardQuery);
 
   return (
     <TeamView selection={selection} skeleton={<BoardSkeleton />}>

@@ -1,6 +1,7 @@
 import pipelineIcon from '@iconify-icons/material-symbols/rocket-launch-outline-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefetchOnFocus } from '../../../shared/hooks';
 import type { ProjectTabProps } from '../../../shared/navigation/routes';
 import { ListSectionHeader, QueryList, SearchField, Toolbar } from '../../../shared/ui';
 import { useListReleaseApprovalsQuery, useListRunApprovalsQuery } from '../api/approvalsApi';
@@ -41,6 +42,8 @@ export function PipelinesTab({ project }: ProjectTabProps) {
       ),
     );
   }
+
+  useRefetchOnFocus({ ...pipelinesQuery, refetch: handleRefresh });
 
   function renderRow(row: PipelineListRow) {
     if (typeof row === 'string') {

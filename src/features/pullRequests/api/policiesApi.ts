@@ -1,4 +1,5 @@
 import { apiPath, createQueryFn, invalidateOnSuccess, type HttpClient } from '../../../shared/api';
+import { RUN_LIST_TAG } from '../../pipelines';
 import { isBuildInProgress, type Policies } from '../model/policy';
 import { mapPolicies, type PolicyEvaluationResponse } from './policyResponse';
 import { getTag, taggedApi } from './tags';
@@ -35,16 +36,21 @@ async function requeueEvaluation(client: HttpClient, request: RequeueRequest) {
   return null;
 }
 
+/** A build policy shows the status of a run, and requeuing it starts one. */
+function getPolicyTags(target: PolicyTarget) {
+  return [getTag('PullRequestPolicies', target), { type: RUN_LIST_TAG } as const];
+}
+
 export const { useGetPullRequestPoliciesQuery, useRequeuePolicyEvaluationMutation } =
   taggedApi.injectEndpoints({
     endpoints: build => ({
       getPullRequestPolicies: build.query<Policies, PolicyTarget>({
         queryFn: createQueryFn(fetchPolicies),
-        providesTags: (_result, _error, target) => [getTag('PullRequestPolicies', target)],
+        providesTags: (_result, _error, target) => getPolicyTags(target),
       }),
       requeuePolicyEvaluation: build.mutation<null, RequeueRequest>({
         queryFn: createQueryFn(requeueEvaluation),
-        invalidatesTags: invalidateOnSuccess(target => [getTag('PullRequestPolicies', target)]),
+        invalidatesTags: invalidateOnSuccess(getPolicyTags),
       }),
     }),
   });

@@ -1,4 +1,5 @@
 import { baseApi } from '../../../shared/api';
+import { RUN_LIST_TAG } from '../../pipelines';
 import type { PullRequestKey } from '../model/pullRequest';
 
 /** Provided by every list of pull requests, and invalidated by every write that changes a row. */
@@ -7,7 +8,7 @@ export const PULL_REQUEST_LIST_TAG = 'PullRequestList' as const;
 const DETAIL_TAG_TYPES = ['PullRequest', 'PullRequestThreads', 'PullRequestPolicies'] as const;
 
 export const taggedApi = baseApi.enhanceEndpoints({
-  addTagTypes: [PULL_REQUEST_LIST_TAG, ...DETAIL_TAG_TYPES],
+  addTagTypes: [PULL_REQUEST_LIST_TAG, RUN_LIST_TAG, ...DETAIL_TAG_TYPES],
 });
 
 export function getTag(

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getPageItems } from '../../../shared/api';
 import { usePreference } from '../../../shared/device';
+import { useRefetchOnFocus } from '../../../shared/hooks';
 import { useStackNavigation, type ProjectTabProps } from '../../../shared/navigation/routes';
 import {
   ChipRow,
@@ -28,6 +29,8 @@ export function PullRequestsTab({ project }: ProjectTabProps) {
   );
   const { involvement, status } = storedFilter ?? DEFAULT_FILTER;
   const listQuery = useListPullRequestsInfiniteQuery({ project, involvement, status });
+  // A refetch loads every page again, so a longer list waits for pull-to-refresh.
+  useRefetchOnFocus(listQuery, listQuery.currentData?.pages.length === 1);
   const isFiltered = involvement !== DEFAULT_FILTER.involvement || status !== DEFAULT_FILTER.status;
   const showAllAction = { label: t('list.showAll'), onPress: () => setFilter(undefined) };
 

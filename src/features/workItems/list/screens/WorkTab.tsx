@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../../../shared/api';
 import { usePreference } from '../../../../shared/device';
-import { useDebouncedValue } from '../../../../shared/hooks';
+import { useDebouncedValue, useRefetchOnFocus } from '../../../../shared/hooks';
 import { useStackNavigation, type ProjectTabProps } from '../../../../shared/navigation/routes';
 import { spacing } from '../../../../shared/theme';
 import { FloatingButton, QueryList, SearchField, Text, Toolbar } from '../../../../shared/ui';
@@ -21,6 +21,8 @@ export function WorkTab({ project }: ProjectTabProps) {
   const [searchInput, setSearchInput] = useState('');
   const searchText = useDebouncedValue(searchInput.trim());
   const listQuery = useListWorkItemsInfiniteQuery({ project, filters, searchText });
+  // A refetch loads every page again, so a longer list waits for pull-to-refresh.
+  useRefetchOnFocus(listQuery, listQuery.currentData?.pages.length === 1);
 
   function handleCreate() {
     const { type, isAssignedToMe } = filters;
