@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toApiError, type QueryState } from '../../../shared/api';
 import { useIsOffline } from '../../../shared/device';
+import { useRefetchOnFocus } from '../../../shared/hooks';
 import { spacing } from '../../../shared/theme';
 import { ErrorNotice, ListSectionHeader, ListSkeleton, QueryList, Text } from '../../../shared/ui';
 import { ApprovalSheet, type Approval } from '../../pipelines';
@@ -62,6 +63,7 @@ export function InboxList() {
   const { sections, searchedProjects = [] } = useInbox();
   const [openApproval, setOpenApproval] = useState<Approval>();
   const query = combineQueries(sections);
+  useRefetchOnFocus(query);
   const scopeNote = t('scopeNote', { projects: searchedProjects.join(t('listSeparator')) });
 
   function renderRow(row: InboxRow) {
