@@ -28,13 +28,28 @@ export function layoutLog(log: ParsedLog, expandedHeaders: ReadonlySet<number>):
   return { rowCount: log.lines.length - hiddenCount, segments };
 }
 
+/** Returns the last segment whose `key` is at most `index`, by binary search. */
+function findSegment(segments: Segment[], key: keyof Segment, index: number): Segment {
+  let low = 0;
+  let high = segments.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((segments[middle] ?? FIRST_SEGMENT)[key] <= index) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return segments[low - 1] ?? FIRST_SEGMENT;
+}
+
 export function getLineIndex({ segments }: LogLayout, rowIndex: number): number {
-  const segment = segments.findLast(start => start.rowIndex <= rowIndex) ?? FIRST_SEGMENT;
+  const segment = findSegment(segments, 'rowIndex', rowIndex);
   return segment.lineIndex + rowIndex - segment.rowIndex;
 }
 
 /** The line at `lineIndex` must be displayed. */
 export function getRowIndex({ segments }: LogLayout, lineIndex: number): number {
-  const segment = segments.findLast(start => start.lineIndex <= lineIndex) ?? FIRST_SEGMENT;
+  const segment = findSegment(segments, 'lineIndex', lineIndex);
   return segment.rowIndex + lineIndex - segment.lineIndex;
 }

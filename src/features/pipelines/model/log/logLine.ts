@@ -29,6 +29,12 @@ export function parseLogLine(line: string): LogLine {
   };
 }
 
+/** Faster than `parseLogLine`, which also normalizes the content. */
+export function parseLogMarker(line: string): LogMarker | undefined {
+  const match = PREFIX_PATTERN.exec(line);
+  return (match?.[2] ?? match?.[3]) as LogMarker | undefined;
+}
+
 export function stripAnsi(text: string): string {
   return text.replace(ANSI_SEQUENCE_PATTERN, '');
 }

@@ -1,4 +1,4 @@
-import { parseLogLine } from './logLine';
+import { parseLogMarker } from './logLine';
 import { findLineIndexes, splitText, type SplitText } from './splitText';
 
 export interface LogGroup {
@@ -22,7 +22,7 @@ export function parseLog(text: string): ParsedLog {
   let openGroup: LogGroup | undefined;
 
   for (const lineIndex of findLineIndexes(log, '##[')) {
-    const { marker } = parseLogLine(log.lines[lineIndex] ?? '');
+    const marker = parseLogMarker(log.lines[lineIndex] ?? '');
     // Groups do not nest, and a task that fails can leave its group open.
     if (openGroup && (marker === 'endgroup' || marker === 'group' || marker === 'section')) {
       openGroup.endIndex = lineIndex;
