@@ -34,11 +34,31 @@ test('treats a corrupt entry as a cache miss', async () => {
   expect(await cache.readEntry('projects')).toBeNull();
 });
 
+test('stores a long entry in well-formed parts that Android can read back', async () => {
+  const { cache, storedItems } = createCache();
+  const body = 'a🎁'.repeat(100_000);
+
+  await cache.writeEntry({ ...ENTRY, body });
+
+  const parts = [...storedItems.values()];
+  expect(parts.every(part => part.length <= 500_000 && part.isWellFormed())).toBe(true);
+  expect((await cache.readEntry('projects')).body).toBe(body);
+});
+
+test('deletes the later parts of a long entry that a short one replaces', async () => {
+  const { cache, storedItems } = createCache();
+  await cache.writeEntry({ ...ENTRY, body: 'x'.repeat(1_200_000) });
+
+  await cache.writeEntry(ENTRY);
+
+  expect([...storedItems.values()].join('').length).toBeLessThan(1000);
+});
+
 test('drops the older entry when its replacement is too large to store', async () => {
   const { cache } = createCache();
   await cache.writeEntry(ENTRY);
 
-  await cache.writeEntry({ ...ENTRY, body: 'x'.repeat(500_001) });
+  await cache.writeEntry({ ...ENTRY, body: 'x'.repeat(2_500_001) });
 
   expect(await cache.readEntry('projects')).toBeNull();
 });

@@ -4,8 +4,10 @@ import { createTaskQueue } from '../utils/createTaskQueue';
 /** Increment when a cached model changes shape. Entries of another version are cache misses. */
 const FORMAT_VERSION = 1;
 const MAX_ENTRY_COUNT = 300;
-const MAX_ENTRY_LENGTH = 500_000;
+const MAX_ENTRY_LENGTH = 2_500_000;
 const MAX_TOTAL_LENGTH = 5_000_000;
+/** Android cannot read back a value over 2 MB, so a longer entry is stored in several parts. */
+const PART_LENGTH = 500_000;
 
 export interface CachedResponse {
   key: string;
@@ -39,6 +41,18 @@ function countEntriesWithinLimits(index: CacheIndex): number {
   return Math.min(overflowIndex === -1 ? index.length : overflowIndex, MAX_ENTRY_COUNT);
 }
 
+function getPartKey(storageKey: string, partIndex: number): string {
+  return partIndex === 0 ? storageKey : `${storageKey}#${partIndex}`;
+}
+
+/** Escapes surrogates, because storage would corrupt a pair that two parts divide. */
+function serializeEntry(entry: CachedResponse): string {
+  return JSON.stringify({ ...entry, version: FORMAT_VERSION }).replace(
+    /[\ud800-\udfff]/g,
+    surrogate => `\\u${surrogate.charCodeAt(0).toString(16)}`,
+  );
+}
+
 export function createListCache(
   storage: KeyValueStorage,
   accountId: string,
@@ -49,29 +63,46 @@ export function createListCache(
   const enqueueTask = createTaskQueue();
   let isClosed = false;
 
+  function getPartKeys({ key, length }: CacheIndex[number]): string[] {
+    const partCount = Math.ceil(length / PART_LENGTH);
+    return Array.from({ length: partCount }, (_, partIndex) => getPartKey(prefix + key, partIndex));
+  }
+
   async function readJson<Value>(storageKey: string): Promise<Value | null> {
     try {
-      return JSON.parse((await storage.getItem(storageKey)) ?? 'null') as Value | null;
+      let text = '';
+      // A short or missing part ends the loop.
+      for (let partIndex = 0; text.length === partIndex * PART_LENGTH; partIndex += 1) {
+        text += (await storage.getItem(getPartKey(storageKey, partIndex))) ?? '';
+      }
+      return JSON.parse(text || 'null') as Value | null;
     } catch {
       return null;
     }
   }
 
   async function storeEntry(entry: CachedResponse): Promise<void> {
-    const text = JSON.stringify({ ...entry, version: FORMAT_VERSION });
+    const text = serializeEntry(entry);
     if (text.length > MAX_ENTRY_LENGTH) {
       return storage.removeItems([prefix + entry.key]);
     }
     const storedIndex = await readJson<CacheIndex>(indexKey);
-    const otherEntries = Array.isArray(storedIndex)
-      ? storedIndex.filter(({ key }) => key !== entry.key)
-      : [];
-    const index = [{ key: entry.key, length: text.length }, ...otherEntries];
+    const previousIndex = Array.isArray(storedIndex) ? storedIndex : [];
+    const indexEntry = { key: entry.key, length: text.length };
+    const index = [indexEntry, ...previousIndex.filter(({ key }) => key !== entry.key)];
     const keptCount = countEntriesWithinLimits(index);
+    // Without its later parts, an entry whose write is interrupted is a miss and never a mixture.
+    const laterPartKeys = previousIndex
+      .filter(({ key }) => key === entry.key)
+      .flatMap(getPartKeys)
+      .slice(1);
 
-    await storage.removeItems(index.slice(keptCount).map(({ key }) => prefix + key));
+    await storage.removeItems([...laterPartKeys, ...index.slice(keptCount).flatMap(getPartKeys)]);
     await storage.setItem(indexKey, JSON.stringify(index.slice(0, keptCount)));
-    await storage.setItem(prefix + entry.key, text);
+    for (const [partIndex, partKey] of getPartKeys(indexEntry).entries()) {
+      const offset = partIndex * PART_LENGTH;
+      await storage.setItem(partKey, text.slice(offset, offset + PART_LENGTH));
+    }
   }
 
   return {
