@@ -16,7 +16,7 @@ function selectCanLoadInbox({ api }: ApiState): boolean {
   return hasStarted || isIdle;
 }
 
-/** Loads the inbox after the first screen: Android sends only five requests to a host at a time. */
+/** Loads the inbox after the first screen, so that they do not compete for a slow connection. */
 export function useInboxCount(): number {
   const [{ isInboxCountShown }] = useSettings();
   const canLoadInbox = useSelector(selectCanLoadInbox);
