@@ -35,6 +35,15 @@ test('lists my failed run only when no later run has fixed it', async () => {
   expect(screen.queryByText(/feature\/search-facets/)).toBeNull();
 });
 
+test("shows a failed run's header before any response", async () => {
+  const { server } = await openInbox([{ pathPattern: '/approvals|/pullrequests', body: NO_ITEMS }]);
+  server.holdRequests({ pathPattern: '/builds/\\d' });
+
+  await pressButton('Checkout end-to-end');
+
+  expect(await screen.findByTestId('run-status')).toHaveTextContent('Failed');
+});
+
 test('lists the work items that mention me', async () => {
   await openInbox([{ pathPattern: '/approvals|/pullrequests|/builds', body: NO_ITEMS }]);
 

@@ -21,6 +21,19 @@ test("titles a manual run with its commit's subject", async () => {
   expect(await screen.findByRole('heading', { name: subject })).toBeOnTheScreen();
 });
 
+test("opens a run's commit with its message before any response", async () => {
+  const { server, user } = await openRun('failed');
+  server.holdRequests({ pathPattern: '/commits/' });
+  await screen.findByText('Commits');
+  const [commitRow] = screen.getAllByHintText(/ · .* ago$/);
+  const subject = commitRow.props.accessibilityLabel;
+
+  await user.press(commitRow);
+
+  await screen.findByText('Changed files');
+  expect(screen.getByText(subject)).toBeOnTheScreen();
+});
+
 test('summarizes a failure with its errors, failed tests and commits', async () => {
   await openRun('failed');
 

@@ -10,7 +10,12 @@ export { CommitRow } from './components/CommitRow';
 export { DiffExcerpt } from './components/diff/DiffExcerpt';
 export { DiffScreen } from './components/diff/DiffScreen';
 export { FileChangeRow } from './components/FileChangeRow';
-export { getShortCommitId, splitCommitMessage, type Commit } from './model/commit';
+export {
+  getShortCommitId,
+  splitCommitMessage,
+  type Commit,
+  type CommitDetailParams,
+} from './model/commit';
 export type { DiffPosition } from './model/diff/diffRow';
 export type { FileChange } from './model/fileChange';
 export { getFileName } from './model/paths';

@@ -7,7 +7,7 @@ import { spacing, type Tone } from '../../../shared/theme';
 import { Badge, IconTile, ListRow, Text } from '../../../shared/ui';
 import pullRequestIcon from '@iconify-icons/material-symbols/graph-1-outline-rounded';
 import approvalIcon from '@iconify-icons/material-symbols/verified-user-outline-rounded';
-import { formatSourceBranch, StatusTile, type Approval } from '../../pipelines';
+import { formatSourceBranch, getRunDetailParams, StatusTile, type Approval } from '../../pipelines';
 import { getDetailParams } from '../../pullRequests';
 import { WorkItemTypeIcon } from '../../workItems';
 import type { InboxEntry } from '../model/inboxEntry';
@@ -88,7 +88,7 @@ export function InboxEntryRow({ entry, onOpenApproval }: InboxEntryRowProps) {
       case 'pullRequest':
         return navigation.navigate('PullRequestDetail', getDetailParams(record));
       case 'run':
-        return navigation.navigate('RunDetail', { project: record.project, runId: record.id });
+        return navigation.navigate('RunDetail', getRunDetailParams(record));
       case 'workItem':
         return navigation.navigate('WorkItemDetail', {
           project: record.project,

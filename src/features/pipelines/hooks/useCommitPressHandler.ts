@@ -1,18 +1,30 @@
 import { useOpenLink } from '../../../shared/navigation/LinkContext';
 import { useStackNavigation } from '../../../shared/navigation/routes';
+import type { CommitDetailParams } from '../../repos';
 import type { RunCommit } from '../api/runChangesApi';
 import type { Run } from '../model/run';
 
-/** Returns a handler that opens a commit of the run, or undefined if the commit has no page. */
+/**
+ * Returns a handler that opens `commit`, by default the run's source commit, or undefined if the
+ * commit has no page.
+ */
 export function useCommitPressHandler(
-  { project, repository }: Run,
-  { commitId, webUrl }: Partial<RunCommit>,
+  { project, repository, sourceVersion }: Run,
+  commit?: RunCommit,
 ) {
   const navigation = useStackNavigation();
   const openLink = useOpenLink();
+  const commitId = commit?.commitId ?? sourceVersion;
+  const webUrl = commit?.webUrl;
 
   if (commitId && repository?.isAzureGit) {
-    return () => navigation.push('CommitDetail', { project, repository: repository.id, commitId });
+    const params: CommitDetailParams = {
+      project,
+      repository: repository.id,
+      commitId,
+      placeholder: commit,
+    };
+    return () => navigation.push('CommitDetail', params);
   }
   return webUrl ? () => openLink(webUrl) : undefined;
 }

@@ -5,18 +5,18 @@ import { usePolling } from '../../../shared/hooks';
 import { selectListedRun, useGetRunQuery, type RunsApiState } from '../api/runsApi';
 import { APPROVAL_LIST_TAG, RUN_LIST_TAG, taggedApi } from '../api/tags';
 import { useGetRunTimelineQuery } from '../api/timelineApi';
-import { isRunActive } from '../model/run';
+import { isRunActive, type Run } from '../model/run';
 import type { TimelineReference } from '../model/timeline';
 import { POLL_INTERVAL_MS, useRunPolling } from './useRunPolling';
 
 /** Loads a run and its timeline in parallel, and polls both until the run completes. */
-export function useRun(reference: TimelineReference) {
+export function useRun(reference: TimelineReference, placeholder?: Run) {
   const { project, runId } = reference;
   const dispatch = useApiDispatch();
   const runQuery = useGetRunQuery({ project, runId }, { refetchOnMountOrArgChange: true });
   const timelineQuery = useGetRunTimelineQuery(reference);
   const listedRun = useSelector((state: RunsApiState) => selectListedRun(state, runId));
-  const run = runQuery.currentData ?? listedRun;
+  const run = runQuery.currentData ?? listedRun ?? placeholder;
   const isActive = isRunActive(run);
   const differsFromList = listedRun !== undefined && listedRun.status !== run?.status;
 

@@ -45,6 +45,15 @@ export function getRunReference(run: Run): RunReference {
   return { project: run.project, runId: run.id };
 }
 
+export interface RunDetailParams extends RunReference {
+  /** Shown until the run has loaded, if no loaded run list has it. */
+  placeholder?: Run;
+}
+
+export function getRunDetailParams(run: Run): RunDetailParams {
+  return { ...getRunReference(run), placeholder: run };
+}
+
 export function getRunStatus({ status, result }: Run): DisplayStatus {
   switch (status) {
     case 'notStarted':

@@ -18,6 +18,7 @@ import {
   getAvailableActions,
   getRunReference,
   type RunAction,
+  type RunDetailParams,
   type RunReference,
 } from '../model/run';
 
@@ -25,13 +26,14 @@ function getWebPath({ project, runId }: RunReference) {
   return apiPath`/${project}/_build/results?buildId=${runId}`;
 }
 
-export function RunDetailScreen({ route: { params: reference } }: ScreenProps<'RunDetail'>) {
+export function RunDetailScreen({ route }: ScreenProps<'RunDetail'>) {
+  const { placeholder, ...reference }: RunDetailParams = route.params;
   const { t } = useTranslation(['pipelines', 'common']);
   const dispatch = useApiDispatch();
   const menu = useDisclosure();
   const [openAction, setOpenAction] = useState<RunAction>();
   const [openApproval, setOpenApproval] = useState<Approval>();
-  const { run, runQuery, timelineQuery } = useRun(reference);
+  const { run, runQuery, timelineQuery } = useRun(reference, placeholder);
   const shareActions = useShareActions(getWebPath(run ? getRunReference(run) : reference));
   const actions = run ? getAvailableActions(run) : [];
 

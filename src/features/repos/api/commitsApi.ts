@@ -59,7 +59,7 @@ async function fetchCommitChanges(client: HttpClient, request: PageRequest<Commi
   };
 }
 
-export const commitsApi = baseApi.injectEndpoints({
+const commitsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listBranchCommits: build.infiniteQuery<Page<Commit, number>, BranchLocator, number>({
       infiniteQueryOptions: createPagingOptions(0),

@@ -4,7 +4,12 @@ import { useFormatters } from '../../../shared/hooks';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
 import { Avatar, ListRow, Text } from '../../../shared/ui';
-import { getShortCommitId, splitCommitMessage, type Commit } from '../model/commit';
+import {
+  getShortCommitId,
+  splitCommitMessage,
+  type Commit,
+  type CommitDetailParams,
+} from '../model/commit';
 import type { RepositoryLocator } from '../model/repository';
 
 interface CommitRowProps extends RepositoryLocator {
@@ -22,7 +27,8 @@ export function CommitRow({ project, repository, commit, onPress }: CommitRowPro
   const byline = `${author.displayName} · ${formatRelativeTime(date)}`;
 
   function openCommit() {
-    navigation.navigate('CommitDetail', { project, repository, commitId });
+    const params: CommitDetailParams = { project, repository, commitId, placeholder: commit };
+    navigation.navigate('CommitDetail', params);
   }
 
   return (

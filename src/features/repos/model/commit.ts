@@ -25,6 +25,11 @@ export interface CommitLocator extends RepositoryLocator {
   commitId: string;
 }
 
+export interface CommitDetailParams extends CommitLocator {
+  /** The row that was pressed, shown until the commit has loaded. Its message can be truncated. */
+  placeholder?: Commit;
+}
+
 interface MessagePart {
   text: string;
   /** `#123` or `!45`, when `text` refers to a work item or a pull request. */

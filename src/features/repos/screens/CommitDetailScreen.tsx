@@ -17,21 +17,19 @@ import { FileChangeRow } from '../components/FileChangeRow';
 import { ShareableScreen } from '../components/ShareableScreen';
 import { useCommitChanges } from '../hooks/useCommitChanges';
 import { useCopyAction } from '../hooks/useCopyAction';
-import { useListedCommit } from '../hooks/useListedCommit';
 import { useRepository } from '../hooks/useRepository';
-import { getShortCommitId } from '../model/commit';
+import { getShortCommitId, type CommitDetailParams } from '../model/commit';
 import { getCommitWebPath } from '../model/webPaths';
 
 export function CommitDetailScreen({ route, navigation }: ScreenProps<'CommitDetail'>) {
   const { t } = useTranslation('repos');
-  const locator = route.params;
+  const { placeholder, ...locator }: CommitDetailParams = route.params;
   const commitQuery = useGetCommitQuery(locator, { refetchOnMountOrArgChange: false });
-  const listedCommit = useListedCommit(locator.commitId);
   const { changesQuery, changes } = useCommitChanges(locator);
   const repositoryName = useRepository(locator)?.name;
   const copyIdAction = useCopyAction(t('commit.copyId'), locator.commitId);
 
-  const commit = commitQuery.currentData ?? listedCommit;
+  const commit = commitQuery.currentData ?? placeholder;
   const title = t('commit.title', { commitId: getShortCommitId(locator.commitId) });
   const countKey = changesQuery.hasNextPage ? 'commit.changedFilesPartial' : 'commit.changedFiles';
   const haveChangesFailed = !changes && changesQuery.isError && !changesQuery.isFetching;

@@ -31,7 +31,7 @@ export function RunHeader({ run, sourceCommit }: RunHeaderProps) {
     pullRequestId && repository?.isAzureGit
       ? { project, repository: repository.id, pullRequestId }
       : undefined;
-  const handleCommitPress = useCommitPressHandler(run, sourceCommit ?? { commitId: sourceVersion });
+  const handleCommitPress = useCommitPressHandler(run, sourceCommit);
   const shortCommitId = getShortCommitId(sourceVersion ?? '');
   const commitSubject = splitCommitMessage(sourceCommit?.comment ?? '').subject;
 
