@@ -1,4 +1,5 @@
 import { decodeText } from '../../../shared/utils/decodeText';
+import { splitAtLineFeeds } from '../../../shared/utils/splitAtLineFeeds';
 
 export const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
@@ -20,11 +21,7 @@ export function parseFileContent(bytes: Uint8Array): FileContent {
     : { kind: 'text', byteCount, text: decodeText(bytes) };
 }
 
-/** A final line break ends the last line and starts no new one. */
+/** Splits `text` at each LF, CRLF or CR. */
 export function splitLines(text: string): string[] {
-  const lines = text.replace(/\r\n?/g, '\n').split('\n');
-  if (lines.at(-1) === '') {
-    lines.pop();
-  }
-  return lines;
+  return splitAtLineFeeds(text.replace(/\r\n?/g, '\n'));
 }

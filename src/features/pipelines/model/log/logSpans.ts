@@ -9,7 +9,7 @@ import {
 import { stripAnsi, type LogLine, type LogMarker } from './logLine';
 import { findMatchRanges } from './searchLog';
 
-/** A longer line loses its colours, because parsing them takes time for every escape sequence. */
+/** A longer line loses its colors, because parsing them takes time for every escape sequence. */
 const MAX_COLORED_LINE_LENGTH = 10_000;
 const MATCH_CONTEXT_LENGTH = 40;
 
@@ -22,7 +22,7 @@ const MARKER_STYLES: Partial<Record<LogMarker, SpanStyle>> = {
   group: { isBold: true },
 };
 
-/** Other colours, such as white or an RGB value, keep the default, whose contrast is known. */
+/** Other colors, such as white or an RGB value, keep the default, whose contrast is known. */
 const ANSI_COLORS: Partial<Record<string, string>> = {
   'ansi-black': codeColors.muted,
   'ansi-red': codeColors.red,
@@ -36,7 +36,7 @@ const ANSI_COLORS: Partial<Record<string, string>> = {
 function parseAnsi(content: string, baseStyle: SpanStyle = {}): CodeSpan[] {
   return Anser.ansiToJson(content, { use_classes: true, remove_empty: true }).map(
     ({ content: text, fg, bg, decorations }) => {
-      // A label on a coloured background, such as Jest's FAIL, takes that colour.
+      // A label on a colored background, such as Jest's FAIL, takes that color.
       const ansiColor = ANSI_COLORS[(bg || fg || '').replace('bright-', '')];
       const color = ansiColor ?? (decorations.includes('dim') ? codeColors.muted : baseStyle.color);
       return { text, color, isBold: decorations.includes('bold') || baseStyle.isBold };

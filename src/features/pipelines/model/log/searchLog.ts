@@ -33,7 +33,7 @@ function createSearchIndex({ lines }: SplitText): SplitText {
 
 /**
  * Returns the indexes of the lines whose displayed content contains `searchTerm`, ignoring case.
- * Timestamps, markers and colour codes do not match.
+ * Timestamps, markers and color codes do not match.
  */
 export function searchLog(log: SplitText, searchTerm: string): number[] {
   if (searchTerm === '') {

@@ -1,3 +1,5 @@
+import { splitAtLineFeeds } from '../../../../shared/utils/splitAtLineFeeds';
+
 export interface SplitText {
   text: string;
   /** `text` split at each line feed. A line keeps its carriage return. */
@@ -5,11 +7,7 @@ export interface SplitText {
 }
 
 export function splitText(text: string): SplitText {
-  const lines = text.split('\n');
-  if (lines.at(-1) === '') {
-    lines.pop();
-  }
-  return { text, lines };
+  return { text, lines: splitAtLineFeeds(text) };
 }
 
 /**
