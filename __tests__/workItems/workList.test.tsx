@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { openProjectTab, prepareApp, pressButton } from '../support/app';
 import {
   fillField,
@@ -67,6 +67,38 @@ test('finds an item by id although a filter excludes it', async () => {
   await fillField(SEARCH_LABEL, '102');
 
   await waitForListedIds([102]);
+});
+
+test('sends one query for all the keystrokes before a pause', async () => {
+  const { server } = await openWorkTab();
+  await screen.findByText(GIFT_CARD_STORY);
+  const previousCount = server.getRequests(WIQL_REQUEST).length;
+
+  for (const text of ['disc', 'discount', 'discount c', 'discount cart']) {
+    fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), text);
+  }
+
+  await waitForListedIds([102]);
+  expect(server.getRequests(WIQL_REQUEST)).toHaveLength(previousCount + 1);
+});
+
+test('keeps the results of a search when an earlier one is answered later', async () => {
+  const { server } = await openWorkTab();
+  await screen.findByText(GIFT_CARD_STORY);
+  const releaseEarlierSearch = server.holdRequests({ ...BATCH_REQUEST, count: 1 });
+  await fillField(SEARCH_LABEL, 'gift card');
+  await waitFor(() => expect(server.getRequests(BATCH_REQUEST)).toHaveLength(2));
+  await fillField(SEARCH_LABEL, 'discount cart');
+  await waitForListedIds([102]);
+
+  releaseEarlierSearch();
+  // The description is requested after the release, and so arrives after the earlier search.
+  await pressButton(ROUNDING_BUG);
+  await screen.findByText('Linen napkins');
+
+  const options = { includeHiddenElements: true };
+  const list = within(screen.getByTestId('work-list', options));
+  expect(list.getByText(/^#\d+$/, options)).toHaveTextContent('#102');
 });
 
 test('clears a search that matches nothing', async () => {
