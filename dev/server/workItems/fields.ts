@@ -18,7 +18,7 @@ export interface FieldDefinition {
 export const FIELD_DEFINITIONS: FieldDefinition[] = fieldsFixture;
 
 /** Each board adds fields of its own for the column, the Done flag and the lane. */
-export function isBoardField(referenceName: string): boolean {
+function isBoardField(referenceName: string): boolean {
   return referenceName.startsWith('WEF_');
 }
 

@@ -4,7 +4,7 @@ export { APPROVAL_LIST_TAG, RUN_LIST_TAG } from './api/tags';
 export { ApprovalSheet } from './components/approvals/ApprovalSheet';
 export { StatusTile } from './components/Status';
 export type { Approval } from './model/approval';
-export { getRunDetailParams, getRunStatus, type Run } from './model/run';
+export { getRunDetailParams, type Run } from './model/run';
 export { formatSourceBranch } from './model/sourceBranch';
 export { pipelineScreens } from './routes';
 export { PipelinesTab } from './screens/PipelinesTab';

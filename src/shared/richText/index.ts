@@ -1,2 +1,1 @@
-export { convertMarkdownToHtml, MENTION_PATTERN, URL_PATTERN } from './markdown';
 export { RichText } from './RichText';

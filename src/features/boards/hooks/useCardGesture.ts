@@ -6,7 +6,7 @@ import { useIsOffline } from '../../../shared/device';
 import { getCardLeft, getTargetIndex } from '../model/boardLayout';
 import { useBoardDragContext, type DragSource } from './useBoardDrag';
 
-export const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 300;
 
 /** Returns the gesture that drags a card. A finger that moves before the long press scrolls. */
 export function useCardGesture(source: DragSource) {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { toApiError, type QueryState } from '../../../shared/api';
 import { useIsOffline } from '../../../shared/device';
-import { Notice } from '../../../shared/ui';
-import { getErrorText } from '../../../shared/ui/errorText';
+import { getErrorText, Notice } from '../../../shared/ui';
 
 interface QueryErrorNoticeProps {
   query: QueryState;

@@ -6,7 +6,7 @@ import { gfmTableToMarkdown } from 'mdast-util-gfm-table';
 import { gfmTaskListItemToMarkdown } from 'mdast-util-gfm-task-list-item';
 import { toMarkdown, type Handle, type Options } from 'mdast-util-to-markdown';
 import { parseFragment } from 'parse5';
-import { URL_PATTERN } from '../../../../shared/richText';
+import { URL_PATTERN } from '../../../../shared/richText/markdown';
 import { blockHandlers, joinLines } from './blockHandlers';
 import { createInlineHandlers, type References } from './inlineHandlers';
 import type { Verbatim } from './verbatim';
