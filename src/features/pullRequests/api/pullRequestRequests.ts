@@ -116,7 +116,9 @@ async function postPullRequest(
   const response = await client.post<PullRequestResponse>(
     apiPath`/${project}/_apis/git/repositories/${repository}/pullrequests`,
     {
-      ...fields,
+      title: fields.title,
+      description: fields.description,
+      isDraft: fields.isDraft,
       sourceRefName: getBranchRefName(sourceBranch),
       targetRefName: getBranchRefName(targetBranch),
       reviewers: reviewerIds.map(id => ({ id })),
