@@ -1,7 +1,7 @@
 import { FAILED_RUN_PATH, pressLabel, pressTexts, PULL_REQUEST_PATH } from './screenActions';
 
 export const PROJECTS = { name: 'projects', pathPattern: '_apis/projects\\?', row: 'Storefront' };
-export const INBOX = {
+const INBOX = {
   name: 'inbox',
   openList: () => pressTexts('Inbox'),
   pathPattern: 'pullrequests.*reviewerId',

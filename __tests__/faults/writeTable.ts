@@ -144,12 +144,12 @@ export const CREATING_WRITES = [
     recordKind: 'pullRequests',
   },
   ...[
-    ['a pull request comment', ['Discussion']],
-    ['a reply', ['Discussion', 'Reply']],
-    ['a line comment', ['Files', 'totals.ts', /giftCard/]],
-  ].map(([name, texts]) => ({
+    ['a pull request comment', '/_git/storefront-api/pullrequest/39', ['Discussion']],
+    ['a reply', PULL_REQUEST_PATH, ['Files', 'GiftCardField.tsx', 'Reply']],
+    ['a line comment', PULL_REQUEST_PATH, ['Files', 'totals.ts', /giftCard/]],
+  ].map(([name, webPath, texts]) => ({
     name,
-    webPath: PULL_REQUEST_PATH,
+    webPath,
     request: { method: 'POST', pathPattern: '/threads' },
     prepareForm: () => pressTexts(...texts).then(() => fillField('Comment')),
     submitForm: () => pressTexts('Send'),
