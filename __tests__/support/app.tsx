@@ -71,9 +71,9 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-/** Pops the screen that contains `element`, as the native back button does. */
-export function dismissScreen(element) {
-  fireEvent(element, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+/** Pops `dismissCount` screens, from the one that contains `element`, as native back does. */
+export function dismissScreen(element, dismissCount = 1) {
+  fireEvent(element, 'dismissed', { nativeEvent: { dismissCount } });
 }
 
 /** Navigates from Projects to a tab of Project Home. */

@@ -1,4 +1,3 @@
-import { groupBy } from '../../../shared/utils/groupBy';
 import type { WorkItem } from '../../workItems';
 
 /** A split column appears twice, as its Doing half and its Done half. */
@@ -79,21 +78,4 @@ export function getMoveChanges(card: WorkItem, { column, lane }: CardMove, field
 export function applyMove(card: WorkItem, move: CardMove, boardFields: BoardFields): WorkItem {
   const { state, fields } = getMoveChanges(card, move, boardFields);
   return { ...card, state, fields: { ...card.fields, ...fields } };
-}
-
-/** Returns `board` with at most `maxCardCount` cards: the first ones of each state. */
-export function truncateBoard(board: Board, maxCardCount: number): Board {
-  if (board.workItems.length <= maxCardCount) {
-    return board;
-  }
-  const groups = [...groupBy(board.workItems, card => card.state)];
-  const countPerState = Math.floor(maxCardCount / groups.length);
-  const longGroups = groups.filter(([, cards]) => cards.length > countPerState);
-  const omittedCards = new Set(longGroups.flatMap(([, cards]) => cards.slice(countPerState)));
-
-  return {
-    ...board,
-    workItems: board.workItems.filter(card => !omittedCards.has(card)),
-    truncatedStates: [...board.truncatedStates, ...longGroups.map(([state]) => state)],
-  };
 }
