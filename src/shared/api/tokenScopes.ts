@@ -2,7 +2,8 @@
 const SCOPE_BY_ROUTE: [RegExp, string][] = [
   [/_apis\/(wit|work)\//, 'Work Items (Read & write)'],
   [/_apis\/(git|policy)\//, 'Code (Read & write)'],
-  [/_apis\/(build|pipelines)\//, 'Build (Read & execute)'],
+  [/_apis\/build\//, 'Build (Read & execute)'],
+  [/_apis\/pipelines\/approvals/, 'Build (Read & execute) + Pipeline Resources (Use)'],
   [/_apis\/release\//, 'Release (Read, write, execute & manage)'],
   [/_apis\/test\//, 'Test Management (Read & write)'],
   [/_apis\/graph\//, 'Graph (Read)'],

@@ -20,6 +20,7 @@ const REQUIRED_SCOPES = [
 
 const OPTIONAL_SCOPES = [
   { name: 'Graph', access: 'Read' },
+  { name: 'Identity', access: 'Read' },
   { name: 'Pipeline Resources', access: 'Use' },
   { name: 'Release', access: 'Read, write, execute & manage' },
   { name: 'Test Management', access: 'Read & write' },
