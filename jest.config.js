@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 5;
+
 /** Name prefixes of the packages that ship JSX or ES modules, which Jest has to transform. */
 const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin',
@@ -56,8 +60,10 @@ function createProject(platform, testDirectories) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  testTimeout: 120_000,
+  // Tests also wait for timers and responses, so one worker per core would leave the cores idle.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: '2GB',
   projects: [
     createProject('ios', ['__tests__']),
     createProject('android', ['__tests__/acceptance', '__tests__/native']),

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { hashObject } from '../../dev/server/repos/git';
-import { launchApp, pressButton, pressControl } from '../support/app';
+import { launchApp, prepareApp, pressButton, pressControl } from '../support/app';
 import { commitFiles, mergeIntoMain } from '../support/gitFixtures';
 import { openCommit, openRepository } from '../support/repos';
 
@@ -10,10 +10,12 @@ function createLines(prefix, lineCount) {
 
 /** Opens the diff of a commit that changes one file from `oldContent` to `newContent`. */
 async function openDiff(oldContent, newContent) {
-  const { server } = await launchApp();
+  const { server, services, launch } = await prepareApp();
   commitFiles(server, 'Add notes', { '/notes.txt': oldContent });
-  commitFiles(server, 'Edit notes', { '/notes.txt': newContent });
-  await openCommit('Edit notes');
+  const { id } = commitFiles(server, 'Edit notes', { '/notes.txt': newContent });
+  services.urlHandler.getLaunchUrl = async () =>
+    `pipit://dev.azure.com/northwind/Storefront/_git/storefront-web/commit/${id}`;
+  launch();
   await pressButton('notes.txt');
 }
 

@@ -4,6 +4,11 @@ import { App } from '../../src/app/App';
 import { startTestServer } from './servers';
 import { storePatAccount } from './storedAccounts';
 
+const SHEET_CLOSE_DURATION_MS = 250;
+
+// A closing sheet's timer outlives its component, and fails if the environment has been torn down.
+afterAll(() => new Promise(resolve => setTimeout(resolve, SHEET_CLOSE_DURATION_MS)));
+
 /** Prepares a fake server and a device, so that a test can arrange both before `launch`. */
 export async function prepareApp({
   dataset = 'demo',
@@ -58,6 +63,16 @@ export async function prepareApp({
 
 export async function launchApp(options) {
   const app = await prepareApp(options);
+  app.launch();
+  return app;
+}
+
+/** Resumes on `tab`, a route name of Project Home, without rendering the Work tab on the way. */
+export async function launchOnTab(tab, { project = 'Storefront', ...options } = {}) {
+  const app = await prepareApp({ ...options, isSignedIn: false });
+  const account = storePatAccount(app.services);
+  const state = { [account.id]: { [`${account.activeOrg}/lastLocation`]: { project, tab } } };
+  app.device.storedItems.set('device/preferences', JSON.stringify({ version: 1, state }));
   app.launch();
   return app;
 }

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { getPerson } from '../../dev/server/core/people';
 import { getPullRequests } from '../../dev/server/pullRequests/store';
 import { addCommit, getBranchHead, readFileText } from '../../dev/server/repos/git';
-import { launchApp, openProjectTab, pressButton, pressControl } from './app';
+import { launchOnTab, pressButton, pressControl } from './app';
 
 /** Demo pull requests of Storefront, by the state that they start in. */
 export const PULL_REQUEST_IDS = {
@@ -33,10 +33,8 @@ export function pushCommit({ repository, sourceBranch: branch, author }, filePat
   return addCommit(repository, { branch, author, message: 'Add a header', files });
 }
 
-export async function openPullRequestList(options) {
-  const app = await launchApp(options);
-  await openProjectTab('Pull Requests');
-  return app;
+export function openPullRequestList(options) {
+  return launchOnTab('pullRequests', options);
 }
 
 /** Resolves once the pull request and its list of files have loaded. */

@@ -11,7 +11,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// React's development build captures a stack for every element, and reads the clock for every
+// component. Jest's 100 frames and the preset's call-recording clock make both expensive.
+Error.stackTraceLimit = 10;
+performance.now = () => Date.now();
 
 let consoleMessages = [];
 
