@@ -1,4 +1,5 @@
-import { getLinks, LINK_RELATIONS } from '../../src/features/workItems/detail/model/links';
+import { getLinks } from '../../src/features/workItems/detail/model/links';
+import { LINK_RELATIONS } from '../../src/features/workItems/model/linkTypes';
 
 const GIT_IDS = { project: 'p-1', repository: 'r-2' };
 
