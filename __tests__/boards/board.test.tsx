@@ -45,11 +45,13 @@ test('a pending move shows at once and survives a refresh', async () => {
 });
 
 test('a refused move returns that card alone, and a toast gives the reason', async () => {
-  const { server } = await openBoard();
+  const { server, waitForRequest } = await openBoard();
+  const refusedRequest = { method: 'PATCH', pathPattern: `/workitems/${NEW_CARD.id}` };
   server.holdRequests({ method: 'PATCH' });
-  const refuseMove = server.holdRequests({ pathPattern: `/workitems/${NEW_CARD.id}`, status: 403 });
+  const refuseMove = server.holdRequests({ ...refusedRequest, status: 403 });
   await dragCard(NEW_CARD.id, 1);
   await dragCard(CHECKOUT_CARD.id, 1);
+  await waitForRequest(refusedRequest);
 
   refuseMove();
 
