@@ -22,10 +22,7 @@ function getInitials(name: string): string {
 }
 
 function getFillColor(id: string): string | undefined {
-  const checksum = Array.from(id).reduce(
-    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521,
-    0,
-  );
+  const checksum = Array.from(id).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return initialsColors.fills[checksum % initialsColors.fills.length];
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
 import type { WorkItem } from '../../workItems';
@@ -8,14 +8,18 @@ import { countWorkingDaysLeft } from '../model/calendar';
 import { countOpenItems, sumRemainingWork, type Sprint } from '../model/sprint';
 import { StateProgress } from './StateProgress';
 
+const MIN_METRIC_WIDTH_DP = 78;
+
 interface SprintSummaryProps {
   sprint: Sprint;
   workItems: WorkItem[];
 }
 
 function Metric({ value, label }: { value: string; label: string }) {
+  const flexBasis = MIN_METRIC_WIDTH_DP * useWindowDimensions().fontScale;
+
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.metric}>
+    <View accessible aria-label={`${label}: ${value}`} style={[styles.metric, { flexBasis }]}>
       <Text variant="title">{value}</Text>
       <Text variant="caption" color="mutedText">
         {label}
@@ -56,5 +60,5 @@ export function SprintSummary({ sprint, workItems }: SprintSummaryProps) {
 
 const styles = StyleSheet.create({
   metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  metric: { flexGrow: 1, minWidth: 78 },
+  metric: { flexGrow: 1 },
 });
