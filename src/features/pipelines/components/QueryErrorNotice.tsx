@@ -11,24 +11,23 @@ interface QueryErrorNoticeProps {
 }
 
 /** Reports that a secondary query failed. Offline, the screen's banner already explains it. */
-export function QueryErrorNotice({ query, ...noticeProps }: QueryErrorNoticeProps) {
+export function QueryErrorNotice({ query, message, isFullWidth }: QueryErrorNoticeProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   if (!query.error || isOffline) {
     return null;
   }
   const errorText = getErrorText(query.error, t);
-
   // A token without an optional scope is a lasting choice, which Retry cannot change.
-  if (toApiError(query.error).missingScope) {
-    return <Notice tone="neutral" {...noticeProps} description={errorText.reason} />;
-  }
+  const { missingScope } = toApiError(query.error);
+
   return (
     <Notice
-      tone="error"
-      {...noticeProps}
-      description={errorText.message}
-      action={{ label: t('retry'), onPress: query.refetch }}
+      tone={missingScope ? 'neutral' : 'error'}
+      message={errorText.message}
+      description={[message, errorText.reason].filter(Boolean).join('\n')}
+      action={missingScope ? undefined : { label: t('retry'), onPress: query.refetch }}
+      isFullWidth={isFullWidth}
     />
   );
 }

@@ -2,7 +2,7 @@ import autoCompleteIcon from '@iconify-icons/material-symbols/bolt-outline-round
 import mergeIcon from '@iconify-icons/material-symbols/merge-rounded';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ListSkeleton, Notice, RowGroup } from '../../../../shared/ui';
+import { getErrorText, ListSkeleton, Notice, RowGroup } from '../../../../shared/ui';
 import type { Review } from '../../hooks/useReview';
 import { blocksCompletion, getMergeChecks } from '../../model/mergeChecks';
 import type { PullRequest } from '../../model/pullRequest';
@@ -18,6 +18,7 @@ interface MergePanelProps {
 /** Says whether an active pull request can be completed, and lists what decides that. */
 export function MergePanel({ review, pullRequest, onShowUnresolved }: MergePanelProps) {
   const { t } = useTranslation(['pullRequests', 'common']);
+  const { t: translateCommon } = useTranslation();
   const { policiesQuery, threadsQuery } = review;
   const policies = policiesQuery.currentData;
 
@@ -58,7 +59,8 @@ export function MergePanel({ review, pullRequest, onShowUnresolved }: MergePanel
         />
       ) : (
         <Notice
-          message={t('checks.unknown')}
+          message={getErrorText(policiesQuery.error, translateCommon).message}
+          description={t('checks.unknown')}
           tone="neutral"
           action={{ label: t('common:retry'), onPress: handleRetry }}
           style={styles.verdict}
