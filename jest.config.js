@@ -45,16 +45,36 @@ const UNTRANSPILED_PACKAGES = [
   'zwitch',
 ];
 
-function createProject(platform, testDirectories) {
+/** These need Babel: for Flow types, for hoisting `jest.mock`, or to test `babel.config.js` on marked. */
+const BABEL_PATHS = ['react-native/', '@react-native/', '.*jest', 'marked/'];
+const SOURCE_EXTENSION = '\\.(js|mjs|ts|tsx)$';
+const TRANSFORMERS = '<rootDir>/__tests__/support/transformers';
+
+/** Reading a global of Jest's sandbox is slow. Jest passes these to each module as parameters. */
+const INJECTED_GLOBALS = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Set'];
+
+function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    testMatch: testDirectories.map(directory => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
-    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    // Metro's entry point. Gesture Handler imports from `src`, so `lib` would load a second copy.
+    moduleNameMapper: { '^react-native-reanimated$': 'react-native-reanimated/src' },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    testMatch: testPatterns.map(pattern => `<rootDir>/__tests__/${pattern}.test.{ts,tsx}`),
+    // Animated keeps its last immediate. Clearing a fake one on real timers stalls Node's queue.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/__tests__/support/stopReactClock.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-    transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+    transform: {
+      [`node_modules/(?!${BABEL_PATHS.join('|')}).*${SOURCE_EXTENSION}`]: `${TRANSFORMERS}/library.js`,
+      [SOURCE_EXTENSION]: `${TRANSFORMERS}/app.js`,
+    },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }
@@ -64,8 +84,5 @@ module.exports = {
   // Tests also wait for timers and responses, so one worker per core would leave the cores idle.
   maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   workerIdleMemoryLimit: '2GB',
-  projects: [
-    createProject('ios', ['__tests__']),
-    createProject('android', ['__tests__/acceptance', '__tests__/native']),
-  ],
+  projects: [createProject('ios', ['**/*']), createProject('android', ['acceptance', 'native/*'])],
 };

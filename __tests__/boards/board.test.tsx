@@ -2,7 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { getPerson } from '../../dev/server/core/people';
 import { saveRevision } from '../../dev/server/workItems/workItem';
-import { launchApp, openProjectTab, pressButton, pressControl } from '../support/app';
+import { launchApp, pressButton, pressControl } from '../support/app';
 import {
   dragCard,
   getColumn,
@@ -117,10 +117,8 @@ test('assigns a card', async () => {
 });
 
 test('orders cards by backlog rank', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchApp({ tab: 'boards' });
   editOnServer(server, CHECKOUT_CARD.id, { 'Microsoft.VSTS.Common.StackRank': 1 });
-
-  await openProjectTab('Boards');
 
   const [firstCard] = await screen.findAllByTestId('board-card');
   expect(within(firstCard).getByText(CHECKOUT_CARD.title)).toBeOnTheScreen();

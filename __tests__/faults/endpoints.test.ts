@@ -62,7 +62,7 @@ beforeAll(() => {
 beforeEach(() => {
   jest.useFakeTimers({
     advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   });
 });
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, openProjectTab, prepareApp, pressButton, pressControl } from '../support/app';
+import { launchApp, prepareApp, pressButton, pressControl } from '../support/app';
 import { waitForRunStatus } from '../support/pipelines';
 
 async function openPipelines() {
-  const app = await launchApp();
-  await openProjectTab('Pipelines');
+  const app = await launchApp({ tab: 'pipelines' });
+  await screen.findByRole('searchbox', { name: 'Search pipelines' });
   return app;
 }
 
@@ -39,11 +39,10 @@ test.each([
 });
 
 test('lists pipelines and YAML approvals when the token lacks the release scope', async () => {
-  const { server, launch } = await prepareApp();
+  const { server, launch } = await prepareApp({ tab: 'pipelines' });
   server.addOverride({ pathPattern: 'release/approvals', status: 401 });
-  launch();
 
-  await openProjectTab('Pipelines');
+  launch();
 
   expect(await screen.findByText(/needs a token with the Release/)).toBeOnTheScreen();
   expect(await screen.findByLabelText('Approval for Deploy storefront')).toBeOnTheScreen();

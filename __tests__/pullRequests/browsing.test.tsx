@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { launchApp, openProjectTab, pressButton, pressControl } from '../support/app';
+import { pressButton, pressControl } from '../support/app';
 import {
   openPullRequest,
   openPullRequestList,
@@ -28,8 +28,7 @@ test("remembers Mine, which lists only the user's own pull requests", async () =
 });
 
 test("lists a review that is assigned only to the user's team", async () => {
-  await launchApp();
-  await openProjectTab('Pull Requests', 'Payments Platform');
+  await openPullRequestList({ project: 'Payments Platform' });
 
   await pressControl('tab', 'Assigned to me');
 

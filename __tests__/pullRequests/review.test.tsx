@@ -165,13 +165,12 @@ test('adds a comment to the discussion', async () => {
 });
 
 test('keeps an unsent line comment across a relaunch', async () => {
-  const { pullRequest, user, relaunch } = await openPullRequest(PULL_REQUEST_IDS.draft);
+  const { user, relaunch } = await openPullRequest(PULL_REQUEST_IDS.draft);
   await openChangedFile('OrderPlaced.cs');
   await pressLine('public sealed record');
   await user.paste(await screen.findByLabelText('Comment'), 'Add the currency');
 
   relaunch();
-  await pressButton(pullRequest.title);
   await openChangedFile('OrderPlaced.cs');
   await pressLine('public sealed record');
 

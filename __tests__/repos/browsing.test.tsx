@@ -1,20 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { codeColors } from '../../src/shared/code/palette';
-import { launchApp, openProjectTab, pressButton, pressControl } from '../support/app';
+import { pressButton, pressControl } from '../support/app';
 import { commitFiles } from '../support/gitFixtures';
-import { openPath, openRepository, selectBranch } from '../support/repos';
+import { launchOnRepos, openPath, openRepository, selectBranch } from '../support/repos';
 
 test('labels a disabled repository and does not open it', async () => {
-  await launchApp();
-
-  await openProjectTab('Repos');
+  await launchOnRepos();
 
   expect(await screen.findByText('Disabled')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'legacy-checkout' })).not.toBeOnTheScreen();
 });
 
 test('explains an empty repository without requesting its files', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
 
   await openRepository('storefront-design-tokens');
 
@@ -23,7 +21,7 @@ test('explains an empty repository without requesting its files', async () => {
 });
 
 test('lists the default branch first', async () => {
-  await launchApp();
+  await launchOnRepos();
   await openRepository();
 
   await pressButton('Branch: main');
@@ -33,7 +31,7 @@ test('lists the default branch first', async () => {
 });
 
 test('finds a branch on the second response page', async () => {
-  const { server, user } = await launchApp();
+  const { server, user } = await launchOnRepos();
   for (let index = 1000; index <= 2000; index += 1) {
     commitFiles(server, 'Start a task', {}, `users/wei/task-${index}`);
   }
@@ -46,7 +44,7 @@ test('finds a branch on the second response page', async () => {
 });
 
 test('browses a branch and a path whose names need URL encoding', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   commitFiles(server, 'Add notes', { '/C# & C++/100% 说明.txt': 'Hello\n' }, 'fix/#12+a&b');
   await openRepository();
 
@@ -58,7 +56,7 @@ test('browses a branch and a path whose names need URL encoding', async () => {
 });
 
 test('returns to an ancestor directory through the breadcrumb', async () => {
-  await launchApp();
+  await launchOnRepos();
   await openPath('src/cart');
 
   await pressButton('storefront-web');
@@ -67,7 +65,7 @@ test('returns to an ancestor directory through the breadcrumb', async () => {
 });
 
 test('opens a relative link of the README in the same branch', async () => {
-  await launchApp();
+  await launchOnRepos();
   await openRepository();
 
   await pressControl('link', 'release checklist');
@@ -76,7 +74,7 @@ test('opens a relative link of the README in the same branch', async () => {
 });
 
 test('shows the source of a Markdown file', async () => {
-  await launchApp();
+  await launchOnRepos();
   await openPath('README.md');
 
   await pressControl('tab', 'Source');
@@ -85,7 +83,7 @@ test('shows the source of a Markdown file', async () => {
 });
 
 test('colors the keywords of a source file', async () => {
-  await launchApp();
+  await launchOnRepos();
 
   await openPath('Dockerfile');
 
@@ -93,7 +91,7 @@ test('colors the keywords of a source file', async () => {
 });
 
 test('marks where a very long line is cut', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   commitFiles(server, 'Add a bundle', { '/app.min.js': 'x'.repeat(3500) });
 
   await openPath('app.min.js');
@@ -102,7 +100,7 @@ test('marks where a very long line is cut', async () => {
 });
 
 test('copies the contents of a file with its tabs and line endings', async () => {
-  const { server, device } = await launchApp();
+  const { server, device } = await launchOnRepos();
   commitFiles(server, 'Add notes', { '/a.txt': 'one\r\n\ttwo\r\n' });
   await openPath('a.txt');
   await screen.findByText('two');
@@ -115,7 +113,7 @@ test('copies the contents of a file with its tabs and line endings', async () =>
 });
 
 test('shows an image', async () => {
-  await launchApp();
+  await launchOnRepos();
 
   await openPath('public/logo.png');
 
@@ -123,7 +121,7 @@ test('shows an image', async () => {
 });
 
 test('explains that a binary file has no text', async () => {
-  await launchApp();
+  await launchOnRepos();
 
   await openPath('public/sitemap.xml.gz');
 
@@ -131,7 +129,7 @@ test('explains that a binary file has no text', async () => {
 });
 
 test('refuses an oversized file without waiting for its content', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   commitFiles(server, 'Add an export', { '/a.csv': 'x'.repeat(3 * 1024 * 1024) });
   server.holdRequests({ pathPattern: 'format=octetstream' });
 
@@ -141,7 +139,7 @@ test('refuses an oversized file without waiting for its content', async () => {
 });
 
 test('loads a file on Retry after its download failed', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   const removeOverride = server.addOverride({ pathPattern: 'format=octetstream', status: 500 });
   await openPath('Dockerfile');
   await screen.findByText('Azure DevOps had a problem');

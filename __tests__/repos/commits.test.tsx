@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { hashObject } from '../../dev/server/repos/git';
-import { launchApp, prepareApp, pressButton, pressControl } from '../support/app';
+import { prepareApp, pressButton, pressControl } from '../support/app';
 import { commitFiles, mergeIntoMain } from '../support/gitFixtures';
-import { openCommit, openRepository } from '../support/repos';
+import { launchOnRepos, openCommit, openRepository } from '../support/repos';
 
 function createLines(prefix, lineCount) {
   return Array.from({ length: lineCount }, (_, index) => `${prefix} ${index + 1}\n`).join('');
@@ -10,17 +10,16 @@ function createLines(prefix, lineCount) {
 
 /** Opens the diff of a commit that changes one file from `oldContent` to `newContent`. */
 async function openDiff(oldContent, newContent) {
-  const { server, services, launch } = await prepareApp();
+  const { server, setLaunchPath, launch } = await prepareApp();
   commitFiles(server, 'Add notes', { '/notes.txt': oldContent });
   const { id } = commitFiles(server, 'Edit notes', { '/notes.txt': newContent });
-  services.urlHandler.getLaunchUrl = async () =>
-    `pipit://dev.azure.com/northwind/Storefront/_git/storefront-web/commit/${id}`;
+  setLaunchPath(`/_git/storefront-web/commit/${id}`);
   launch();
   await pressButton('notes.txt');
 }
 
 test('requests the next page of commits at the end of the list', async () => {
-  const { server, waitForRequest } = await launchApp();
+  const { server, waitForRequest } = await launchOnRepos();
   for (let index = 0; index < 60; index += 1) {
     commitFiles(server, `Update translation ${index}`);
   }
@@ -34,7 +33,7 @@ test('requests the next page of commits at the end of the list', async () => {
 });
 
 test('shows the message of a listed commit before any response', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   commitFiles(server, 'Add notes\n\nThey explain the release.');
   server.holdRequests({ pathPattern: '/commits/' });
 
@@ -44,7 +43,7 @@ test('shows the message of a listed commit before any response', async () => {
 });
 
 test('lists every change type, with a rename once and no directories', async () => {
-  await launchApp();
+  await launchOnRepos();
 
   await openCommit('Add the gift card field to the payment step', 'feature/gift-cards');
 
@@ -60,7 +59,7 @@ test('lists every change type, with a rename once and no directories', async () 
 });
 
 test('copies the web address of a commit', async () => {
-  const { server, device } = await launchApp();
+  const { server, device } = await launchOnRepos();
   const commit = commitFiles(server, 'Add notes');
   await openCommit('Add notes');
 
@@ -74,7 +73,7 @@ test('copies the web address of a commit', async () => {
 });
 
 test('opens the work item that a commit message refers to', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   commitFiles(server, 'Start on #101');
   await openCommit('Start on #101');
   await screen.findByText('This commit changes no files.');
@@ -85,7 +84,7 @@ test('opens the work item that a commit message refers to', async () => {
 });
 
 test('shows the files of a root commit as added', async () => {
-  await launchApp();
+  await launchOnRepos();
   await openRepository('infrastructure');
   await pressControl('tab', 'Commits');
   await pressButton('Describe the shop in Bicep');
@@ -96,7 +95,7 @@ test('shows the files of a root commit as added', async () => {
 });
 
 test('compares a merge commit with its first parent', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchOnRepos();
   mergeIntoMain(server, 'fix/mini-cart-focus', 'Merge the focus fix');
   await openCommit('Merge the focus fix');
   await screen.findByText('1 changed file');
@@ -107,7 +106,7 @@ test('compares a merge commit with its first parent', async () => {
 });
 
 test('compares a renamed file with its content at the old path', async () => {
-  await launchApp();
+  await launchOnRepos();
   await openCommit('Add the gift card field to the payment step', 'feature/gift-cards');
 
   await pressButton('PromoField.tsx → PromoCodeField.tsx');
@@ -123,7 +122,7 @@ test('shows the lines of a deleted file', async () => {
 });
 
 test('shows the next file from its prefetch', async () => {
-  const { server, waitForRequest } = await launchApp();
+  const { server, waitForRequest } = await launchOnRepos();
   commitFiles(server, 'Add notes', { '/a.txt': 'first\n', '/b.txt': 'second\n' });
   const secondDownload = { pathPattern: `${hashObject('second\n')}.*octetstream` };
   await openCommit('Add notes');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, openProjectTab, pressButton, pressControl } from '../support/app';
+import { launchApp, pressButton, pressControl } from '../support/app';
 import { getServerWorkItem, openSprintList, selectOption } from '../support/boards';
 
 const TOTAL_HOURS = 40.5;
@@ -31,10 +31,9 @@ test('lists the current sprint, then the upcoming ones, then the past ones', asy
 });
 
 test('says so when a team with areas has no sprints', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchApp({ tab: 'boards' });
   server.addOverride({ pathPattern: '/teamsettings/iterations', body: { count: 0, value: [] } });
 
-  await openProjectTab('Boards');
   await pressControl('tab', 'Sprints');
 
   expect(await screen.findByText('This team has no sprints.')).toBeOnTheScreen();
@@ -49,11 +48,10 @@ test('opens a sprint that has no dates and no items', async () => {
 });
 
 test('the remaining total leaves out a parent that belongs to another sprint', async () => {
-  const { server } = await launchApp();
+  const { server } = await launchApp({ tab: 'boards' });
   const parentId = getServerWorkItem(server, 144).fields['System.Parent'];
   getServerWorkItem(server, parentId).fields['Microsoft.VSTS.Scheduling.RemainingWork'] = 100;
 
-  await openProjectTab('Boards');
   await pressControl('tab', 'Sprints');
 
   expect(await findTotal(TOTAL_HOURS)).toBeOnTheScreen();

@@ -2,26 +2,42 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 import { createFakeServices } from '../../dev/services/createFakeServices';
 import { App } from '../../src/app/App';
 import { startTestServer } from './servers';
-import { storePatAccount } from './storedAccounts';
+import { storePatAccount, storeSlice } from './storedAccounts';
 
 const SHEET_CLOSE_DURATION_MS = 250;
 
 // A closing sheet's timer outlives its component, and fails if the environment has been torn down.
 afterAll(() => new Promise(resolve => setTimeout(resolve, SHEET_CLOSE_DURATION_MS)));
 
-/** Prepares a fake server and a device, so that a test can arrange both before `launch`. */
+/**
+ * Prepares a fake server and a device, so that a test can arrange both before `launch`. The app
+ * starts on Projects, on a `tab` (a route name of Project Home), or on the link at `webPath`.
+ */
 export async function prepareApp({
   dataset = 'demo',
   isSignedIn = true,
   isInboxCountShown = false,
+  project = 'Storefront',
+  tab,
+  webPath,
 } = {}) {
   const server = await startTestServer(dataset);
   const services = createFakeServices(server.url);
   // The inbox count's background requests would consume overrides meant for the screen under test.
-  const settings = { version: 1, state: { isInboxCountShown } };
-  services.device.storedItems.set('device/settings', JSON.stringify(settings));
-  if (isSignedIn) {
-    storePatAccount(services);
+  storeSlice(services.device, 'settings', { isInboxCountShown });
+  const account = isSignedIn ? storePatAccount(services) : undefined;
+  if (tab) {
+    const preferences = { [`${account.activeOrg}/lastLocation`]: { project, tab } };
+    storeSlice(services.device, 'preferences', { [account.id]: preferences });
+  }
+
+  function setLaunchPath(path) {
+    services.urlHandler.getLaunchUrl = async () =>
+      `https://dev.azure.com/northwind/${project}${path}`;
+  }
+
+  if (webPath) {
+    setLaunchPath(webPath);
   }
 
   function launch() {
@@ -34,6 +50,7 @@ export async function prepareApp({
     device: services.device,
     user: userEvent.setup(),
     launch,
+    setLaunchPath,
 
     /** Starts the app again on the same storage, as after the process was killed. */
     relaunch() {
@@ -63,16 +80,6 @@ export async function prepareApp({
 
 export async function launchApp(options) {
   const app = await prepareApp(options);
-  app.launch();
-  return app;
-}
-
-/** Resumes on `tab`, a route name of Project Home, without rendering the Work tab on the way. */
-export async function launchOnTab(tab, { project = 'Storefront', ...options } = {}) {
-  const app = await prepareApp({ ...options, isSignedIn: false });
-  const account = storePatAccount(app.services);
-  const state = { [account.id]: { [`${account.activeOrg}/lastLocation`]: { project, tab } } };
-  app.device.storedItems.set('device/preferences', JSON.stringify({ version: 1, state }));
   app.launch();
   return app;
 }

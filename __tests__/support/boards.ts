@@ -4,19 +4,19 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getWorkItemStore } from '../../dev/server/workItems/store';
 import { getBoardLayout } from '../../src/features/boards/model/boardLayout';
-import { launchOnTab, pressButton, pressControl } from './app';
+import { launchApp, pressButton, pressControl } from './app';
 
 /** The first card in the New column of the Storefront Team's board. */
 export const NEW_CARD = { id: 111, title: 'Email a gift card on a chosen date' };
 
 export async function openBoard({ project, dataset } = {}) {
-  const app = await launchOnTab('boards', { project, dataset });
+  const app = await launchApp({ tab: 'boards', project, dataset });
   await screen.findAllByTestId('board-card');
   return app;
 }
 
 export async function openSprintList(project) {
-  const app = await launchOnTab('boards', { project });
+  const app = await launchApp({ tab: 'boards', project });
   await pressControl('tab', 'Sprints');
   await screen.findByText('Sprint 24');
   return app;

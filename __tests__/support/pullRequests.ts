@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { getPerson } from '../../dev/server/core/people';
 import { getPullRequests } from '../../dev/server/pullRequests/store';
 import { addCommit, getBranchHead, readFileText } from '../../dev/server/repos/git';
-import { launchOnTab, pressButton, pressControl } from './app';
+import { launchApp, prepareApp, pressButton, pressControl } from './app';
 
 /** Demo pull requests of Storefront, by the state that they start in. */
 export const PULL_REQUEST_IDS = {
@@ -34,18 +34,15 @@ export function pushCommit({ repository, sourceBranch: branch, author }, filePat
 }
 
 export function openPullRequestList(options) {
-  return launchOnTab('pullRequests', options);
+  return launchApp({ tab: 'pullRequests', ...options });
 }
 
 /** Resolves once the pull request and its list of files have loaded. */
 export async function openPullRequest(pullRequestId, options) {
-  const app = await openPullRequestList(options);
+  const app = await prepareApp(options);
   const pullRequest = getStoredPullRequest(app.server, pullRequestId);
-  if (pullRequest.status === 'abandoned') {
-    await pressButton('Status: Active');
-    await pressControl('radio', 'Abandoned');
-  }
-  await pressButton(pullRequest.title);
+  app.setLaunchPath(`/_git/${pullRequest.repository.name}/pullrequest/${pullRequestId}`);
+  app.launch();
   await screen.findByRole('tab', { name: 'Files', value: { text: /\d/ } });
   return { ...app, pullRequest };
 }

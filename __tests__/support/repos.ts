@@ -1,8 +1,11 @@
-import { openProjectTab, pressButton, pressControl } from './app';
+import { launchApp, pressButton, pressControl } from './app';
 
-export async function openRepository(name = 'storefront-web') {
-  await openProjectTab('Repos');
-  await pressButton(name);
+export function launchOnRepos() {
+  return launchApp({ tab: 'repos' });
+}
+
+export function openRepository(name = 'storefront-web') {
+  return pressButton(name);
 }
 
 /** Opens a file or a directory of storefront-web, such as `src/cart`. */

@@ -13,10 +13,8 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// React's development build captures a stack for every element, and reads the clock for every
-// component. Jest's 100 frames and the preset's call-recording clock make both expensive.
+// Jest's 100 frames make each of React's element stacks expensive.
 Error.stackTraceLimit = 10;
-performance.now = () => Date.now();
 
 let consoleMessages = [];
 

@@ -10,17 +10,12 @@ export const TASK = { id: 116, title: 'Write end-to-end tests for partial paymen
 
 export const ITEM_READ = { method: 'GET', pathPattern: 'workitems/\\d+\\?' };
 
-/** Starts on Projects, and waits until the detail has loaded. */
-export async function openWorkItemById({ id }) {
-  await userEvent.paste(await screen.findByLabelText('Search projects'), `#${id}`);
-  await screen.findByText('Discussion');
-}
-
 /** Launches `preparedApp` or a new app on the detail of `workItem`. */
 export async function openWorkItem(workItem, preparedApp?) {
   const app = preparedApp ?? (await prepareApp());
+  app.setLaunchPath(`/_workitems/edit/${workItem.id}`);
   app.launch();
-  await openWorkItemById(workItem);
+  await screen.findByText('Discussion');
   return app;
 }
 

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getPerson } from '../../dev/server/core/people';
 import { listWorkItems } from '../../dev/server/workItems/store';
 import { saveRevision } from '../../dev/server/workItems/workItem';
-import { launchApp, openProjectTab, pressButton, pressControl } from './app';
+import { launchApp, prepareApp, pressButton, pressControl } from './app';
 
 export const GIFT_CARD_STORY = 'Pay with a gift card at checkout';
 export const ROUNDING_BUG = 'Cart total is one cent off with a percentage discount';
@@ -10,10 +10,8 @@ export const ROUNDING_BUG = 'Cart total is one cent off with a percentage discou
 export const CREATE_REQUEST = { method: 'POST', pathPattern: '/workitems/\\$' };
 export const UPDATE_REQUEST = { method: 'PATCH', pathPattern: '/workitems/\\d' };
 
-export async function openWorkTab({ dataset = 'demo', project = 'Storefront' } = {}) {
-  const app = await launchApp({ dataset });
-  await openProjectTab('Work', project);
-
+/** Adds functions that read and change the fake server's work items of `project`. */
+function addItemAccessors(app, project = 'Storefront') {
   /** Returns the fake server's items that have `title`. */
   function findStoredItems(title) {
     const items = listWorkItems(app.server.getProject(project));
@@ -28,6 +26,12 @@ export async function openWorkTab({ dataset = 'demo', project = 'Storefront' } =
     saveRemoteRevision: (title, alias, fields) =>
       saveRevision(findStoredItems(title)[0], { fields }, getPerson(alias)),
   };
+}
+
+export async function openWorkTab({ dataset, project } = {}) {
+  const app = await launchApp({ tab: 'work', dataset, project });
+  await screen.findByLabelText('New work item');
+  return addItemAccessors(app, project);
 }
 
 /** Opens the sheet of a chip or a form field, and selects one of its options. */
@@ -54,8 +58,9 @@ export async function openNewItemEditor(project = 'Storefront') {
 }
 
 export async function openItemEditor(title) {
-  const app = await openWorkTab();
-  await pressButton(title);
+  const app = addItemAccessors(await prepareApp());
+  app.setLaunchPath(`/_workitems/edit/${app.findStoredItems(title)[0].id}`);
+  app.launch();
   await pressButton('Edit');
   await screen.findByLabelText('Tags');
   return app;

@@ -7,7 +7,6 @@ import {
   BUG,
   getServerWorkItem,
   openWorkItem,
-  openWorkItemById,
   submitComment,
   TASK,
 } from '../support/workItemDetail';
@@ -62,7 +61,6 @@ test('keeps a draft across a relaunch', async () => {
   await waitFor(() => expect([...device.storedItems.values()].join()).toContain('Unsent text'));
 
   relaunch();
-  await openWorkItemById(TASK);
 
   expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Unsent text');
 });

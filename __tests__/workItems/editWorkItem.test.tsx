@@ -108,7 +108,6 @@ test('checks a draft that survived a restart against its original revision', asy
   saveRemoteRevision(TASK, 'daniel', { 'System.Tags': 'Urgent' });
 
   relaunch();
-  await pressButton(TASK);
   await pressButton('Edit');
   await pressButton('Save');
 

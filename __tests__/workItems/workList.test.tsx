@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { openProjectTab, prepareApp, pressButton } from '../support/app';
+import { prepareApp, pressButton } from '../support/app';
 import {
   fillField,
   GIFT_CARD_STORY,
@@ -21,11 +21,10 @@ function waitForListedIds(expectedIds) {
 }
 
 test('shows the rows before the work item types have loaded', async () => {
-  const { server, launch } = await prepareApp();
+  const { server, launch } = await prepareApp({ tab: 'work' });
   server.holdRequests({ pathPattern: 'workitemtypes' });
-  launch();
 
-  await openProjectTab('Work');
+  launch();
 
   expect(await screen.findByText(GIFT_CARD_STORY)).toBeOnTheScreen();
 });
@@ -112,11 +111,10 @@ test('clears a search that matches nothing', async () => {
 });
 
 test('loads the next 50 items at the end of the list, with no second query', async () => {
-  const { server, launch } = await prepareApp();
+  const { server, launch } = await prepareApp({ tab: 'work' });
   const workItems = Array.from({ length: 120 }, (_, index) => ({ id: 101 + index }));
   server.addOverride({ ...WIQL_REQUEST, body: { workItems } });
   launch();
-  await openProjectTab('Work');
   await screen.findByText(GIFT_CARD_STORY);
   server.holdRequests(BATCH_REQUEST);
 
@@ -129,12 +127,11 @@ test('loads the next 50 items at the end of the list, with no second query', asy
 });
 
 test('lists the recent items when the service refuses the number of matches', async () => {
-  const { server, launch } = await prepareApp();
+  const { server, launch } = await prepareApp({ tab: 'work' });
   const body = { message: 'VS402337: The number of work items returned exceeds the size limit.' };
   server.addOverride({ ...WIQL_REQUEST, status: 400, body, count: 1 });
-  launch();
 
-  await openProjectTab('Work');
+  launch();
 
   expect(await screen.findByText(GIFT_CARD_STORY)).toBeOnTheScreen();
   expect(screen.getByText(/^More items match/)).toBeOnTheScreen();
