@@ -83,6 +83,6 @@ module.exports = {
   testTimeout: 120_000,
   // Tests also wait for timers and responses, so one worker per core would leave the cores idle.
   maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
-  workerIdleMemoryLimit: '2GB',
+  globalSetup: `${TRANSFORMERS}/fillCache.js`,
   projects: [createProject('ios', ['**/*']), createProject('android', ['acceptance', 'native/*'])],
 };
