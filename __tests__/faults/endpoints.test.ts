@@ -53,6 +53,10 @@ const CREATING_MUTATIONS = [
   ['savePullRequestComment', 'pullRequestComments'],
 ];
 
+const CHANGING_MUTATIONS = Object.keys(MUTATION_ARGUMENTS).filter(
+  name => !CREATING_MUTATIONS.some(([creatingName]) => creatingName === name),
+);
+
 beforeAll(() => {
   readdirSync(FEATURES_DIRECTORY, { recursive: true })
     .filter(path => path.endsWith('Api.ts'))
@@ -92,6 +96,7 @@ async function prepareEndpoint(endpointName, sharedServer?) {
 
   return {
     server,
+    readData,
     callEndpoint: changes =>
       startRequest(endpointName, changes ? { ...argument, ...changes } : argument),
     countWrites: () => server.requests.filter(({ method }) => method !== 'GET').length,
@@ -175,6 +180,53 @@ describe.each([DROP_AFTER_ROUTE, TIMEOUT_AFTER_ROUTE])('after $name', fault => {
 
     expect(countRecords(server)[kind]).toBe(initialCount + 1);
   });
+
+  test.each(CHANGING_MUTATIONS)('a retry of %s succeeds', async endpointName => {
+    const { server, callEndpoint } = await prepareEndpoint(endpointName);
+    const { error } = await runWithFault(server, fault, WRITE_REQUESTS, callEndpoint);
+    expect(error?.kind).toBe(fault.kind);
+
+    expect((await callEndpoint()).error).toBeUndefined();
+  });
+});
+
+describe.each(['listRunApprovals', 'listReleaseApprovals'])('an approval of %s', listName => {
+  async function prepareApprovedApproval() {
+    const { callEndpoint, readData } = await prepareEndpoint('decideApproval');
+    const [approval] = await readData(listName, 'Storefront');
+    await callEndpoint({ approval }).unwrap();
+    return decision => callEndpoint({ approval, decision });
+  }
+
+  test('accepts the same decision again', async () => {
+    const decideApproval = await prepareApprovedApproval();
+
+    expect((await decideApproval('approved')).error).toBeUndefined();
+  });
+
+  test('refuses the opposite decision', async () => {
+    const decideApproval = await prepareApprovedApproval();
+
+    expect((await decideApproval('rejected')).error?.kind).toBe('badRequest');
+  });
+});
+
+test.each(
+  ['createWorkItem', 'addWorkItemComment', 'queueRun'].flatMap(name => [
+    [name, ONE_HOUR_MS],
+    [name, -ONE_HOUR_MS],
+  ]),
+)('a retry of %s leaves one record when the device clock is off by %d ms', async (name, skewMs) => {
+  const { server, callEndpoint } = await prepareEndpoint(name);
+  const serviceTime = new Date();
+  await callEndpoint().unwrap();
+  const expectedCounts = countRecords(server);
+  server.addOverride({ headers: { Date: serviceTime.toUTCString() } });
+  jest.setSystemTime(serviceTime.getTime() + skewMs);
+
+  await callEndpoint({ attemptTimes: [Date.now()] }).unwrap();
+
+  expect(countRecords(server)).toEqual(expectedCounts);
 });
 
 test.each([

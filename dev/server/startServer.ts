@@ -35,10 +35,15 @@ function createApp(controls: Controls) {
   app.use(
     cors({
       origin: origin => (LOOPBACK_ORIGIN_PATTERN.test(origin) ? origin : null),
-      exposeHeaders: ['Retry-After', 'x-ms-continuationtoken', 'X-VSS-ResourceTenant'],
+      exposeHeaders: ['Date', 'Retry-After', 'x-ms-continuationtoken', 'X-VSS-ResourceTenant'],
       maxAge: 600,
     }),
   );
+  // Node's own Date header would ignore a test's fake clock, which the records' times follow.
+  app.use(async (context, next) => {
+    await next();
+    context.header('Date', context.res.headers.get('Date') ?? new Date().toUTCString());
+  });
   app.route('/_control', createControlRoutes(controls));
   app.use(recordRequests(controls.requests), applyOverrides(controls.overrides));
   if (process.env.EXCHANGE_LOG_PATH) {

@@ -1,6 +1,6 @@
 import { defineStore, getFixtureTime, type Project } from '../core/organizations';
 import { toList } from '../core/paging';
-import { PEOPLE } from '../core/people';
+import { PEOPLE, type Person } from '../core/people';
 import { createRouter, getProject, PROJECT_API, type RouteContext } from '../core/routing';
 import { ServiceError } from '../core/serviceError';
 import releaseApprovalsFixture from '../fixtures/pipelines/releaseApprovals.json';
@@ -26,7 +26,15 @@ function listRunApprovals(project: Project) {
 const getReleaseApprovals = defineStore((project: Project) =>
   releaseApprovalsFixture.flatMap((fixture, index) =>
     fixture.project === project.name && project.organization.dataset !== 'empty'
-      ? [{ ...fixture, id: index + 1, status: 'pending', approver: getApprover(project, fixture) }]
+      ? [
+          {
+            ...fixture,
+            id: index + 1,
+            status: 'pending',
+            approver: getApprover(project, fixture),
+            decidedBy: undefined as Person | undefined,
+          },
+        ]
       : [],
   ),
 );
@@ -47,7 +55,7 @@ function findApproval<Approval extends { id: string | number }>(
 }
 
 function toRunApprovalResponse(approval: RunApproval, context: RouteContext) {
-  const { id, run, status, approver, instructions } = approval;
+  const { id, run, status, approver, decidedBy, instructions } = approval;
   const { definition } = run;
   const expansions = context.req.query('$expand')?.split(',') ?? [];
   const userPermissions = canDecide(approver, context.var.user) ? 'view, update' : 'view';
@@ -55,6 +63,7 @@ function toRunApprovalResponse(approval: RunApproval, context: RouteContext) {
   const step = {
     status,
     assignedApprover: toApproverRef(approver, definition.project),
+    actualApprover: decidedBy && toApproverRef(decidedBy, definition.project),
     permissions,
   };
   return {
@@ -80,6 +89,7 @@ function toReleaseApprovalResponse(approval: ReleaseApproval, project: Project) 
     status,
     approvalType: 'preDeploy',
     approver: toApproverRef(approval.approver, project),
+    approvedBy: approval.decidedBy && toApproverRef(approval.decidedBy, project),
     createdOn: getFixtureTime(project.organization, approval.hoursAgo),
     release: { id, name: approval.release },
     releaseDefinition: { id, name: approval.definition },
@@ -97,6 +107,13 @@ approvalRoutes.get(`${PROJECT_API}/pipelines/approvals`, context => {
   return context.json(toList(approvals.map(approval => toRunApprovalResponse(approval, context))));
 });
 
+approvalRoutes.get(`${PROJECT_API}/pipelines/approvals/:approvalId`, context => {
+  const approvals = listRunApprovals(getProject(context));
+  return context.json(
+    toRunApprovalResponse(findApproval(approvals, context.req.param('approvalId')), context),
+  );
+});
+
 approvalRoutes.patch(`${PROJECT_API}/pipelines/approvals`, async context => {
   const updates = await context.req.json<{ approvalId: string; status: string }[]>();
   if (!Array.isArray(updates)) {
@@ -105,7 +122,7 @@ approvalRoutes.patch(`${PROJECT_API}/pipelines/approvals`, async context => {
   const responses = updates.map(({ approvalId, status }) => {
     const approval = findApproval(listRunApprovals(getProject(context)), approvalId);
     validateDecision(approval, context.var.user, status);
-    approval.run.approval = { status, createdAt: approval.createdAt };
+    approval.run.approval = { status, createdAt: approval.createdAt, decidedBy: context.var.user };
     if (status === 'approved') {
       startNextTask(approval.run);
     } else {
@@ -143,5 +160,6 @@ approvalRoutes.patch(`${RELEASE_APPROVALS_API}/:approvalId`, async context => {
   const approval = findApproval(getReleaseApprovals(project), context.req.param('approvalId'));
   validateDecision(approval, context.var.user, status);
   approval.status = status;
+  approval.decidedBy = context.var.user;
   return context.json(toReleaseApprovalResponse(approval, project));
 });

@@ -67,7 +67,7 @@ export interface Run {
   tasks: Task[];
   /** The tasks of the job that failed, for each retry. */
   previousAttempts: Task[][];
-  approval?: { status: string; createdAt: number };
+  approval?: { status: string; createdAt: number; decidedBy?: Person };
   validationError?: string;
   tests?: Failure['tests'];
 }

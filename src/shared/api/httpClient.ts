@@ -17,10 +17,15 @@ interface HttpClientOptions extends TransportOptions {
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   const transport = createTransport(options);
+  let clockOffsetMs = 0;
 
   async function sendRequest<Body>(apiRequest: ApiRequest): Promise<ApiResponse<Body>> {
     const { status, headers, data } = await transport.sendRequest(apiRequest);
     const isJson = (apiRequest.responseType ?? 'json') === 'json';
+    // Other responses, such as a file's content, can come from an HTTP cache with an old date.
+    if (isJson && headers.date) {
+      clockOffsetMs = Date.parse(headers.date as string) - Date.now();
+    }
     return {
       body: (isJson ? parseJsonBody(status, data as string) : data) as Body,
       continuationToken: headers['x-ms-continuationtoken'] as string | undefined,
@@ -73,6 +78,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   return {
     request,
     getAuthenticatedUser,
+    toServiceTime: deviceTime => deviceTime + clockOffsetMs,
     close: transport.close,
     get: (path, rest) => requestBody({ method: 'GET', path, ...rest }),
     getList: (path, rest) => requestList({ method: 'GET', path, ...rest }),

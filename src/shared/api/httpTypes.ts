@@ -51,6 +51,8 @@ export interface HttpClient {
   /** Saves the response to `filePath` without loading it into memory, and returns the file URI. */
   downloadFile(path: ApiPath, filePath: string): Promise<string>;
   getAuthenticatedUser(): Promise<Identity>;
+  /** Converts a time of the device's clock to the service's, as of the latest JSON response. */
+  toServiceTime(deviceTime: number): number;
   /** Aborts pending requests and refuses later ones. */
   close(): void;
 }

@@ -39,4 +39,10 @@ export {
 export { hasQueryFailed, type QueryState } from './queryState';
 export { readQuery } from './readQuery';
 export { ScopeContext, useScope, type Scope } from './scope';
-export { createRecordOnce, isResultOfAttempt, type RetriableWrite } from './writeAttempts';
+export {
+  applyChangeOnce,
+  createRecordOnce,
+  deleteRecordOnce,
+  isResultOfAttempt,
+  type RetriableWrite,
+} from './writeAttempts';

@@ -20,7 +20,11 @@ export function createThrottle() {
 
   return {
     recordResponse(response: AxiosResponse): void {
-      resumeAt = Math.max(resumeAt, Date.now() + getRetryDelayMs(response));
+      const delayMs = getRetryDelayMs(response);
+      // Recording the present would block every request after the device's clock is set back.
+      if (delayMs > 0) {
+        resumeAt = Math.max(resumeAt, Date.now() + delayMs);
+      }
     },
 
     /** Rejects with `throttled` instead of waiting longer than `MAX_DELAY_MS`. */

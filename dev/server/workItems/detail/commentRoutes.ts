@@ -26,12 +26,17 @@ async function readContent(context: RouteContext) {
   return { text, format: context.req.query('format') ?? 'html' };
 }
 
-function getOwnComment(context: RouteContext): Comment {
+function getComment(context: RouteContext): Comment {
   const id = Number(context.req.param('commentId'));
   const comment = listComments(getWorkItem(context)).find(candidate => candidate.id === id);
   if (!comment) {
     throw new ServiceError(404, 'CommentNotFoundException', `Comment ${id} does not exist.`);
   }
+  return comment;
+}
+
+function getOwnComment(context: RouteContext): Comment {
+  const comment = getComment(context);
   if (comment.author !== context.var.user) {
     const message = 'Only the author of a comment can change it.';
     throw new ServiceError(403, 'CommentUpdateException', message);
@@ -66,6 +71,11 @@ commentRoutes.get(COMMENTS_ROUTE, context => {
     ),
     continuationToken: endIndex < comments.length ? btoa(String(endIndex)) : undefined,
   });
+});
+
+commentRoutes.get(`${COMMENTS_ROUTE}/:commentId`, context => {
+  requirePreviewVersion(context);
+  return context.json(toCommentResponse(getComment(context), getWorkItem(context).project));
 });
 
 commentRoutes.post(COMMENTS_ROUTE, async context => {

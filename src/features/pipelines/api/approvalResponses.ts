@@ -25,6 +25,8 @@ export interface ReleaseApprovalResponse {
   id: number;
   createdOn: string;
   approver: IdentityResponse;
+  /** The person who approved or rejected. */
+  approvedBy?: IdentityResponse;
   release: { name: string };
   releaseDefinition: { name: string };
   releaseEnvironment: { name: string };

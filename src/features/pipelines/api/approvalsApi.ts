@@ -9,7 +9,8 @@ import {
   type HttpClient,
   type OperationContext,
 } from '../../../shared/api';
-import { getWaitingApprovals, type Approval, type Decision } from '../model/approval';
+import { getWaitingApprovals, type Approval } from '../model/approval';
+import { decideApproval, type DecisionArgument } from './approvalDecisions';
 import {
   mapReleaseApproval,
   mapRunApproval,
@@ -20,12 +21,6 @@ import { APPROVAL_LIST_TAG, getRunChangeTags, taggedApi } from './tags';
 
 const MAX_RUN_APPROVAL_COUNT = 250;
 const MAX_RELEASE_APPROVAL_COUNT = 100;
-
-interface DecisionArgument {
-  approval: Approval;
-  decision: Decision;
-  comment: string;
-}
 
 /** Returns every pending approval of the project's YAML pipelines. The route has no run filter. */
 async function fetchRunApprovals(
@@ -87,23 +82,6 @@ export async function fetchWaitingApprovals(
   };
 }
 
-async function sendDecision(
-  client: HttpClient,
-  { approval, decision, comment }: DecisionArgument,
-): Promise<null> {
-  const { kind, project, id } = approval;
-  if (kind === 'run') {
-    const body = [{ approvalId: id, status: decision, comment }];
-    await client.patch(apiPath`/${project}/_apis/pipelines/approvals`, body);
-  } else {
-    const body = { status: decision, comments: comment };
-    await client.patch(apiPath`/${project}/_apis/release/approvals/${id}`, body, {
-      host: 'release',
-    });
-  }
-  return null;
-}
-
 export const { useListRunApprovalsQuery, useListReleaseApprovalsQuery, useDecideApprovalMutation } =
   taggedApi.injectEndpoints({
     endpoints: build => ({
@@ -118,7 +96,7 @@ export const { useListRunApprovalsQuery, useListReleaseApprovalsQuery, useDecide
         onQueryStarted: syncListCache,
       }),
       decideApproval: build.mutation<null, DecisionArgument>({
-        queryFn: createQueryFn(sendDecision),
+        queryFn: createQueryFn(decideApproval),
         invalidatesTags: invalidateOnSuccess(({ approval }: DecisionArgument) =>
           getRunChangeTags(approval),
         ),

@@ -1,5 +1,6 @@
 import {
   apiPath,
+  applyChangeOnce,
   createQueryFn,
   createRecordOnce,
   invalidateOnSuccess,
@@ -10,9 +11,9 @@ import {
   type RetriableWrite,
 } from '../../../shared/api';
 import type { PipelineReference } from '../model/pipeline';
-import type { Run, RunReference } from '../model/run';
+import { isRunActive, type Run, type RunReference } from '../model/run';
 import { mapRun, type RunResponse, type ValidationResult } from './runResponse';
-import { fetchRunPage, getRunPath } from './runsApi';
+import { fetchRun, fetchRunPage, getRunPath } from './runsApi';
 import { getRunChangeTags, RUN_LIST_TAG, taggedApi } from './tags';
 
 type QueueArgument = PipelineReference &
@@ -90,9 +91,13 @@ async function cancelRun(client: HttpClient, reference: RunReference): Promise<n
   return null;
 }
 
-async function retryFailedJobs(client: HttpClient, reference: RunReference): Promise<null> {
-  await client.patch(getRunPath(reference), {}, { params: { retry: true } });
-  return null;
+function retryFailedJobs(client: HttpClient, reference: RunReference): Promise<null> {
+  const options = { params: { retry: true } };
+  return applyChangeOnce({
+    applyChange: () => client.patch(getRunPath(reference), {}, options).then(() => null),
+    fetchAppliedResult: async () =>
+      isRunActive(await fetchRun(client, reference)) ? null : undefined,
+  });
 }
 
 export const {

@@ -52,7 +52,7 @@ export function getRunPath({ project, runId }: RunReference) {
   return apiPath`/${project}/_apis/build/builds/${runId}`;
 }
 
-async function fetchRun(client: HttpClient, reference: RunReference): Promise<Run> {
+export async function fetchRun(client: HttpClient, reference: RunReference): Promise<Run> {
   return mapRun(await client.get<RunResponse>(getRunPath(reference)));
 }
 

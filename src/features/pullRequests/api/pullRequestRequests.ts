@@ -1,5 +1,6 @@
 import {
   apiPath,
+  applyChangeOnce,
   readCurrentUser,
   toApiError,
   type HttpClient,
@@ -81,11 +82,24 @@ export async function fetchPullRequestDetail(
   };
 }
 
-export async function updatePullRequest(
+function hasRequestedState(pullRequest: PullRequest, update: PullRequestUpdate): boolean {
+  return 'status' in update
+    ? pullRequest.status === update.status
+    : 'isDraft' in update && !pullRequest.isDraft;
+}
+
+export function updatePullRequest(
   client: HttpClient,
   { key, update }: { key: PullRequestKey; update: PullRequestUpdate },
 ): Promise<PullRequest> {
-  return mapPullRequest(await client.patch<PullRequestResponse>(getPullRequestPath(key), update));
+  const path = getPullRequestPath(key);
+  return applyChangeOnce({
+    applyChange: () => client.patch<PullRequestResponse>(path, update).then(mapPullRequest),
+    async fetchAppliedResult() {
+      const pullRequest = mapPullRequest(await client.get<PullRequestResponse>(path));
+      return hasRequestedState(pullRequest, update) ? pullRequest : undefined;
+    },
+  });
 }
 
 /**
@@ -157,19 +171,13 @@ async function findEqualPullRequest(
 }
 
 /** A retry after a lost response returns the pull request that the earlier attempt created. */
-export async function createPullRequest(
+export function createPullRequest(
   client: HttpClient,
   request: NewPullRequest,
   context: OperationContext,
 ): Promise<PullRequest> {
-  try {
-    return await postPullRequest(client, request);
-  } catch (error) {
-    const existing =
-      isDuplicatePullRequestError(error) && (await findEqualPullRequest(client, request, context));
-    if (!existing) {
-      throw error;
-    }
-    return existing;
-  }
+  return applyChangeOnce({
+    applyChange: () => postPullRequest(client, request),
+    fetchAppliedResult: () => findEqualPullRequest(client, request, context),
+  });
 }

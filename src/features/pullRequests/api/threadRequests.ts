@@ -1,6 +1,7 @@
 import {
   apiPath,
   createRecordOnce,
+  deleteRecordOnce,
   type HttpClient,
   type OperationContext,
   type RetriableWrite,
@@ -134,6 +135,14 @@ function getCommentPath({ key, threadId, commentId }: CommentKey) {
   return getPullRequestPath(key, apiPath`/threads/${threadId}/comments/${commentId}`);
 }
 
+async function fetchThreadComments(
+  client: HttpClient,
+  { key, threadId }: ThreadKey,
+): Promise<ThreadComment[]> {
+  const threads = getCommentThreads(await fetchThreads(client, { key }));
+  return threads.find(({ id }) => id === threadId)?.comments ?? [];
+}
+
 function createReply(client: HttpClient, reply: CommentUpdate, context: OperationContext) {
   const { key, threadId, content } = reply;
   return createRecordOnce(context, reply, {
@@ -143,8 +152,7 @@ function createReply(client: HttpClient, reply: CommentUpdate, context: Operatio
       return mapComment(await client.post<CommentResponse>(path, body));
     },
     async fetchEqualRecords() {
-      return getCommentThreads(await fetchThreads(client, { key }))
-        .flatMap(({ id, comments }) => (id === threadId ? comments : []))
+      return (await fetchThreadComments(client, reply))
         .filter(comment => comment.content === content)
         .map(record => ({ record, author: record.author, createdDate: record.publishedDate }));
     },
@@ -165,5 +173,12 @@ export async function saveComment(
 }
 
 export async function deleteComment(client: HttpClient, commentKey: CommentKey): Promise<void> {
-  await client.delete(getCommentPath(commentKey));
+  const { key, threadId, commentId } = commentKey;
+  await deleteRecordOnce(
+    () => client.delete(getCommentPath(commentKey)),
+    async () =>
+      (await fetchThreadComments(client, { key, threadId })).find(
+        ({ id, isDeleted }) => id === commentId && !isDeleted,
+      ),
+  );
 }

@@ -43,7 +43,7 @@ async function findCreatedItem(
   return items.find(
     item =>
       item.parentId === parentId &&
-      isResultOfAttempt(item.fields[FIELD.createdDate] as string, attemptTimes),
+      isResultOfAttempt(client, item.fields[FIELD.createdDate] as string, attemptTimes),
   );
 }
 

@@ -2,6 +2,7 @@ import { decodeXML } from 'entities';
 import {
   apiPath,
   createRecordOnce,
+  deleteRecordOnce,
   mapIdentity,
   type HttpClient,
   type Identity,
@@ -117,7 +118,11 @@ export async function patchComment(client: HttpClient, comment: CommentReference
   return mapComment(await client.patch(getCommentPath(comment), body, WRITE_OPTIONS));
 }
 
-export async function deleteComment(client: HttpClient, comment: CommentReference): Promise<null> {
-  await client.delete(getCommentPath(comment), { params: VERSION_PARAMS });
-  return null;
+export function deleteComment(client: HttpClient, comment: CommentReference): Promise<null> {
+  const path = getCommentPath(comment);
+  const options = { params: VERSION_PARAMS };
+  return deleteRecordOnce(
+    () => client.delete(path, options),
+    () => client.get(path, options),
+  );
 }

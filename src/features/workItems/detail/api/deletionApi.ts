@@ -1,29 +1,38 @@
 import {
   apiPath,
+  applyChangeOnce,
   createQueryFn,
+  deleteRecordOnce,
   invalidateOnSuccess,
   type HttpClient,
 } from '../../../../shared/api';
 import { WORK_ITEM_LIST_TAG } from '../../api/tags';
-import { getWorkItemPath, type WorkItemReference } from '../../api/workItemRequests';
+import { fetchWorkItem, getWorkItemPath, type WorkItemReference } from '../../api/workItemRequests';
 import { workItemsApi } from '../../api/workItemsApi';
 
 /** Moves the item to the project's recycle bin. */
-async function deleteWorkItem(client: HttpClient, reference: WorkItemReference): Promise<null> {
-  await client.delete(getWorkItemPath(reference));
-  return null;
+function deleteWorkItem(client: HttpClient, reference: WorkItemReference): Promise<null> {
+  return deleteRecordOnce(
+    () => client.delete(getWorkItemPath(reference)),
+    () => fetchWorkItem(client, reference),
+  );
 }
 
 /** The service refuses a test case on the work item route, and keeps none in the recycle bin. */
-async function deleteTestCase(client: HttpClient, reference: WorkItemReference): Promise<null> {
-  await client.delete(apiPath`/${reference.project}/_apis/test/testcases/${reference.workItemId}`);
-  return null;
+function deleteTestCase(client: HttpClient, reference: WorkItemReference): Promise<null> {
+  const path = apiPath`/${reference.project}/_apis/test/testcases/${reference.workItemId}`;
+  return deleteRecordOnce(
+    () => client.delete(path),
+    () => fetchWorkItem(client, reference),
+  );
 }
 
-async function restoreWorkItem(client: HttpClient, reference: WorkItemReference): Promise<null> {
+function restoreWorkItem(client: HttpClient, reference: WorkItemReference): Promise<null> {
   const path = apiPath`/${reference.project}/_apis/wit/recyclebin/${reference.workItemId}`;
-  await client.patch(path, { isDeleted: false });
-  return null;
+  return applyChangeOnce({
+    applyChange: () => client.patch(path, { isDeleted: false }).then(() => null),
+    fetchAppliedResult: () => fetchWorkItem(client, reference).then(() => null),
+  });
 }
 
 export const { useDeleteWorkItemMutation, useDeleteTestCaseMutation, useRestoreWorkItemMutation } =

@@ -1,8 +1,8 @@
 import {
   apiPath,
+  applyChangeOnce,
   createQueryFn,
   invalidateOnSuccess,
-  toApiError,
   type HttpClient,
   type OperationContext,
 } from '../../../../shared/api';
@@ -48,24 +48,20 @@ function hasLink({ relations, project }: WorkItemDetail, { linkType, targetId }:
   );
 }
 
-/** Also succeeds when the link exists, as after an attempt whose response was lost. */
-async function addLink(
+function addLink(
   client: HttpClient,
   newLink: NewLink,
   { scope }: OperationContext,
 ): Promise<WorkItemDetail> {
   const { linkType, targetId, ...reference } = newLink;
   const operations = [createLinkOperation(scope.organization, LINK_RELATIONS[linkType], targetId)];
-  try {
-    return await patchWorkItem(client, { ...reference, operations });
-  } catch (error) {
-    const isRefused = toApiError(error).kind === 'badRequest';
-    const workItem = isRefused && (await fetchWorkItem(client, reference));
-    if (!workItem || !hasLink(workItem, newLink)) {
-      throw error;
-    }
-    return workItem;
-  }
+  return applyChangeOnce({
+    applyChange: () => patchWorkItem(client, { ...reference, operations }),
+    async fetchAppliedResult() {
+      const workItem = await fetchWorkItem(client, reference);
+      return hasLink(workItem, newLink) ? workItem : undefined;
+    },
+  });
 }
 
 export const { useListLinkedWorkItemsQuery, useGetArtifactTitleQuery, useAddWorkItemLinkMutation } =
