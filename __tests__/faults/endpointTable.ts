@@ -11,7 +11,7 @@ const REPOSITORY = { project, repository: 'storefront-web' };
 const BRANCH = { ...REPOSITORY, branch: 'main' };
 const ROOT_DIRECTORY = { ...BRANCH, path: '/' };
 const PULL_REQUEST = { ...REPOSITORY, pullRequestId: 41 };
-const OWN_THREAD = { key: PULL_REQUEST, threadId: 2 };
+const OWN_THREAD = { reference: PULL_REQUEST, threadId: 2 };
 
 async function getTeamRef(readData) {
   const teams = await readData('listProjectTeams', project);
@@ -27,7 +27,7 @@ async function getSprint(readData) {
   };
 }
 
-async function getCommitLocator(readData) {
+async function getCommitReference(readData) {
   const { pages } = await readData('listBranchCommits', BRANCH);
   return { ...REPOSITORY, commitId: pages[0].items[0].commitId };
 }
@@ -101,8 +101,8 @@ export const QUERY_ARGUMENTS = {
   listBranches: REPOSITORY,
   listDirectory: ROOT_DIRECTORY,
   listBranchCommits: BRANCH,
-  getCommit: getCommitLocator,
-  listCommitChanges: getCommitLocator,
+  getCommit: getCommitReference,
+  listCommitChanges: getCommitReference,
   async getBlobs(readData) {
     const entries = await readData('listDirectory', ROOT_DIRECTORY);
     return { ...REPOSITORY, objectIds: [entries.at(-1).objectId] };
@@ -111,10 +111,13 @@ export const QUERY_ARGUMENTS = {
   listPullRequests: { project, involvement: 'all', status: 'active' },
   getPullRequest: PULL_REQUEST,
   getPullRequestPolicies: getPolicyTarget,
-  listPullRequestThreads: { key: PULL_REQUEST },
+  listPullRequestThreads: { reference: PULL_REQUEST },
   listPullRequestCommits: PULL_REQUEST,
   listPullRequestWorkItems: PULL_REQUEST,
-  listPullRequestChanges: { key: PULL_REQUEST, comparison: { iterationId: 2, baseIterationId: 0 } },
+  listPullRequestChanges: {
+    reference: PULL_REQUEST,
+    comparison: { iterationId: 2, baseIterationId: 0 },
+  },
 };
 
 export const MUTATION_ARGUMENTS = {
@@ -161,9 +164,9 @@ export const MUTATION_ARGUMENTS = {
     isDraft: false,
     reviewerIds: [],
   },
-  updatePullRequest: { key: PULL_REQUEST, update: { status: 'abandoned' } },
-  savePullRequestReviewer: { key: PULL_REQUEST, reviewerId: getPerson('kenji').id },
-  createPullRequestThread: { key: PULL_REQUEST, content: 'Looks good' },
+  updatePullRequest: { reference: PULL_REQUEST, update: { status: 'abandoned' } },
+  savePullRequestReviewer: { reference: PULL_REQUEST, reviewerId: getPerson('kenji').id },
+  createPullRequestThread: { reference: PULL_REQUEST, content: 'Looks good' },
   savePullRequestComment: { ...OWN_THREAD, content: 'Thanks' },
   deletePullRequestComment: { ...OWN_THREAD, commentId: 1 },
   setPullRequestThreadStatus: { ...OWN_THREAD, status: 'fixed' },

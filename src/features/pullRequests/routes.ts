@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
 import type { DiffPosition } from '../repos';
 import type { Comparison } from './model/iteration';
-import type { PullRequestKey } from './model/pullRequest';
+import type { PullRequestReference } from './model/pullRequest';
 import { PullRequestCreateScreen } from './screens/PullRequestCreateScreen';
 import { PullRequestDetailScreen } from './screens/PullRequestDetailScreen';
 import { PullRequestDiffScreen } from './screens/PullRequestDiffScreen';
@@ -9,7 +9,7 @@ import { PullRequestDiffScreen } from './screens/PullRequestDiffScreen';
 declare module '../../shared/navigation/routes' {
   interface Routes {
     PullRequestDiff: {
-      pullRequestKey: PullRequestKey;
+      pullRequestReference: PullRequestReference;
       comparison: Comparison;
       fileIndex: number;
       /** The line to scroll to. */

@@ -1,6 +1,6 @@
 import type { ScreenDefinitions } from '../../shared/navigation/routes';
-import type { CommitLocator } from './model/commit';
-import type { PathLocator, RepositoryLocator } from './model/repository';
+import type { CommitReference } from './model/commit';
+import type { PathReference, RepositoryReference } from './model/repository';
 import { CommitDetailScreen } from './screens/CommitDetailScreen';
 import { CommitDiffScreen } from './screens/CommitDiffScreen';
 import { FileScreen } from './screens/FileScreen';
@@ -9,9 +9,9 @@ import { RepositoryScreen } from './screens/RepositoryScreen';
 declare module '../../shared/navigation/routes' {
   interface Routes {
     /** An empty repository has no `branch`. */
-    Repository: RepositoryLocator & { branch: string | undefined; path: string };
-    RepositoryFile: PathLocator & { objectId: string };
-    CommitDiff: CommitLocator & { fileIndex: number };
+    Repository: RepositoryReference & { branch: string | undefined; path: string };
+    RepositoryFile: PathReference & { objectId: string };
+    CommitDiff: CommitReference & { fileIndex: number };
   }
 }
 

@@ -17,7 +17,7 @@ import {
 } from '../../repos';
 import { fetchWorkItems, WORK_ITEM_LIST_TAG, type WorkItem } from '../../workItems';
 import { MERGE_BASE, type Comparison } from '../model/iteration';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 import { getPullRequestPath } from './pullRequestPath';
 import { getTag, taggedApi } from './tags';
 
@@ -30,7 +30,7 @@ export interface PullRequestChange extends FileChange {
 }
 
 interface ChangesQuery {
-  key: PullRequestKey;
+  reference: PullRequestReference;
   comparison: Comparison;
 }
 
@@ -40,9 +40,9 @@ interface IterationChangesResponse {
   nextSkip?: number;
 }
 
-async function fetchChanges(client: HttpClient, { key, comparison }: ChangesQuery) {
+async function fetchChanges(client: HttpClient, { reference, comparison }: ChangesQuery) {
   const { iterationId, baseIterationId } = comparison;
-  const path = getPullRequestPath(key, apiPath`/iterations/${iterationId}/changes`);
+  const path = getPullRequestPath(reference, apiPath`/iterations/${iterationId}/changes`);
   const $compareTo = baseIterationId === MERGE_BASE ? undefined : baseIterationId;
   const entries: IterationChangesResponse['changeEntries'] = [];
   let $skip = 0;
@@ -63,16 +63,21 @@ async function fetchChanges(client: HttpClient, { key, comparison }: ChangesQuer
 
 async function fetchCommitPage(
   client: HttpClient,
-  { queryArg: key, pageParam }: PageRequest<PullRequestKey, string | null>,
+  { queryArg: reference, pageParam }: PageRequest<PullRequestReference, string | null>,
 ): Promise<Page<Commit, string | null>> {
-  const path = getPullRequestPath(key, apiPath`/commits`);
+  const path = getPullRequestPath(reference, apiPath`/commits`);
   const options = { params: { $top: COMMIT_PAGE_SIZE } };
   const page = await fetchPage<CommitResponse>(client, path, options, pageParam);
   return { ...page, items: page.items.map(mapCommit) };
 }
 
-async function fetchLinkedWorkItems(client: HttpClient, key: PullRequestKey): Promise<WorkItem[]> {
-  const links = await client.getList<{ id: string }>(getPullRequestPath(key, apiPath`/workitems`));
+async function fetchLinkedWorkItems(
+  client: HttpClient,
+  reference: PullRequestReference,
+): Promise<WorkItem[]> {
+  const links = await client.getList<{ id: string }>(
+    getPullRequestPath(reference, apiPath`/workitems`),
+  );
   // A linked item can belong to any project.
   return fetchWorkItems(client, { ids: links.map(({ id }) => Number(id)) });
 }
@@ -88,14 +93,14 @@ export const {
     }),
     listPullRequestCommits: build.infiniteQuery<
       Page<Commit, string | null>,
-      PullRequestKey,
+      PullRequestReference,
       string | null
     >({
       infiniteQueryOptions: createPagingOptions<string | null>(null),
       queryFn: createQueryFn(fetchCommitPage),
-      providesTags: (_result, _error, key) => [getTag('PullRequest', key)],
+      providesTags: (_result, _error, reference) => [getTag('PullRequest', reference)],
     }),
-    listPullRequestWorkItems: build.query<WorkItem[], PullRequestKey>({
+    listPullRequestWorkItems: build.query<WorkItem[], PullRequestReference>({
       queryFn: createQueryFn(fetchLinkedWorkItems),
       providesTags: [WORK_ITEM_LIST_TAG],
     }),

@@ -1,9 +1,12 @@
 import { apiPath, type ApiPath } from '../../../shared/api';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 
-/** Returns the path of the pull request at `key`, or of its `subresource`. */
-export function getPullRequestPath(key: PullRequestKey, subresource = apiPath``): ApiPath {
-  const { project, repository, pullRequestId } = key;
+/** Returns the path of the pull request at `reference`, or of its `subresource`. */
+export function getPullRequestPath(
+  reference: PullRequestReference,
+  subresource = apiPath``,
+): ApiPath {
+  const { project, repository, pullRequestId } = reference;
   const path = apiPath`/${project}/_apis/git/repositories/${repository}/pullrequests/${pullRequestId}`;
   return {
     encoded: path.encoded + subresource.encoded,

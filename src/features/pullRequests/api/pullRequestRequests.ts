@@ -9,7 +9,7 @@ import {
 import { getBranchRefName } from '../../repos';
 import type { CompletionOptions } from '../model/completion';
 import type { Iteration } from '../model/iteration';
-import type { PullRequest, PullRequestKey, Reviewer, Vote } from '../model/pullRequest';
+import type { PullRequest, PullRequestReference, Reviewer, Vote } from '../model/pullRequest';
 import { fetchActivePullRequests, fetchPullRequestById } from './listRequests';
 import { getPullRequestPath } from './pullRequestPath';
 import {
@@ -46,7 +46,7 @@ export const CANCEL_AUTO_COMPLETE: PullRequestUpdate = {
 };
 
 export interface ReviewerUpdate {
-  key: PullRequestKey;
+  reference: PullRequestReference;
   /** Defaults to the signed-in user. */
   reviewerId?: string;
   /** Defaults to the reviewer's current vote. */
@@ -66,11 +66,11 @@ export interface NewPullRequest {
 
 export async function fetchPullRequestDetail(
   client: HttpClient,
-  key: PullRequestKey,
+  reference: PullRequestReference,
 ): Promise<PullRequestDetail> {
   const [pullRequest, iterations] = await Promise.all([
-    client.get<PullRequestResponse>(getPullRequestPath(key)),
-    client.getList<IterationResponse>(getPullRequestPath(key, apiPath`/iterations`)),
+    client.get<PullRequestResponse>(getPullRequestPath(reference)),
+    client.getList<IterationResponse>(getPullRequestPath(reference, apiPath`/iterations`)),
   ]);
   return {
     pullRequest: mapPullRequest(pullRequest),
@@ -90,9 +90,9 @@ function hasRequestedState(pullRequest: PullRequest, update: PullRequestUpdate):
 
 export function updatePullRequest(
   client: HttpClient,
-  { key, update }: { key: PullRequestKey; update: PullRequestUpdate },
+  { reference, update }: { reference: PullRequestReference; update: PullRequestUpdate },
 ): Promise<PullRequest> {
-  const path = getPullRequestPath(key);
+  const path = getPullRequestPath(reference);
   return applyChangeOnce({
     applyChange: () => client.patch<PullRequestResponse>(path, update).then(mapPullRequest),
     async fetchAppliedResult() {
@@ -108,16 +108,16 @@ export function updatePullRequest(
  */
 export async function saveReviewer(
   client: HttpClient,
-  { key, reviewerId, vote }: ReviewerUpdate,
+  { reference, reviewerId, vote }: ReviewerUpdate,
   context: OperationContext,
 ): Promise<Reviewer> {
   const id = reviewerId ?? (await readCurrentUser(context)).id;
   const reviewers = await client.getList<ReviewerResponse>(
-    getPullRequestPath(key, apiPath`/reviewers`),
+    getPullRequestPath(reference, apiPath`/reviewers`),
   );
   const current = reviewers.find(reviewer => reviewer.id === id);
   const response = await client.put<ReviewerResponse>(
-    getPullRequestPath(key, apiPath`/reviewers/${id}`),
+    getPullRequestPath(reference, apiPath`/reviewers/${id}`),
     { vote: vote ?? current?.vote ?? 0, isRequired: current?.isRequired ?? false },
   );
   return mapReviewer(response);

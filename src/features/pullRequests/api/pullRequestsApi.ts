@@ -6,7 +6,7 @@ import {
   type OperationContext,
   type Page,
 } from '../../../shared/api';
-import type { PullRequest, PullRequestKey, Reviewer } from '../model/pullRequest';
+import type { PullRequest, PullRequestReference, Reviewer } from '../model/pullRequest';
 import { fetchPullRequestPage, type ListPageParam, type PullRequestFilter } from './listRequests';
 import {
   createPullRequest,
@@ -23,10 +23,10 @@ import { getAllTags, getTag, PULL_REQUEST_LIST_TAG, taggedApi } from './tags';
 /** Shows the result of a write without waiting for the refetch that follows it. */
 function updateCachedDetail(
   { dispatch }: OperationContext,
-  key: PullRequestKey,
+  reference: PullRequestReference,
   applyChange: (detail: PullRequestDetail) => void,
 ): void {
-  dispatch(pullRequestsApi.util.updateQueryData('getPullRequest', key, applyChange));
+  dispatch(pullRequestsApi.util.updateQueryData('getPullRequest', reference, applyChange));
 }
 
 const pullRequestsApi = taggedApi.injectEndpoints({
@@ -42,9 +42,9 @@ const pullRequestsApi = taggedApi.injectEndpoints({
       providesTags: [PULL_REQUEST_LIST_TAG],
     }),
 
-    getPullRequest: build.query<PullRequestDetail, PullRequestKey>({
+    getPullRequest: build.query<PullRequestDetail, PullRequestReference>({
       queryFn: createQueryFn(fetchPullRequestDetail),
-      providesTags: (_result, _error, key) => [getTag('PullRequest', key)],
+      providesTags: (_result, _error, reference) => [getTag('PullRequest', reference)],
     }),
 
     createPullRequest: build.mutation<PullRequest, NewPullRequest>({
@@ -54,29 +54,29 @@ const pullRequestsApi = taggedApi.injectEndpoints({
 
     updatePullRequest: build.mutation<
       PullRequest,
-      { key: PullRequestKey; update: PullRequestUpdate }
+      { reference: PullRequestReference; update: PullRequestUpdate }
     >({
       queryFn: createQueryFn(async (client, request, context) => {
         const pullRequest = await updatePullRequest(client, request);
-        updateCachedDetail(context, request.key, detail => {
+        updateCachedDetail(context, request.reference, detail => {
           detail.pullRequest = pullRequest;
         });
         return pullRequest;
       }),
-      invalidatesTags: invalidateOnSuccess(({ key }) => getAllTags(key)),
+      invalidatesTags: invalidateOnSuccess(({ reference }) => getAllTags(reference)),
     }),
 
     savePullRequestReviewer: build.mutation<Reviewer, ReviewerUpdate>({
       queryFn: createQueryFn(async (client, request, context) => {
         const reviewer = await saveReviewer(client, request, context);
-        updateCachedDetail(context, request.key, ({ pullRequest }) => {
+        updateCachedDetail(context, request.reference, ({ pullRequest }) => {
           pullRequest.reviewers = pullRequest.reviewers
             .filter(({ identity }) => identity.id !== reviewer.identity.id)
             .concat(reviewer);
         });
         return reviewer;
       }),
-      invalidatesTags: invalidateOnSuccess(({ key }) => getAllTags(key)),
+      invalidatesTags: invalidateOnSuccess(({ reference }) => getAllTags(reference)),
     }),
   }),
 });

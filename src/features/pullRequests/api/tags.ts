@@ -1,6 +1,6 @@
 import { baseApi } from '../../../shared/api';
 import { RUN_LIST_TAG } from '../../pipelines';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 
 /** Provided by every list of pull requests, and invalidated by every write that changes a row. */
 export const PULL_REQUEST_LIST_TAG = 'PullRequestList' as const;
@@ -13,12 +13,12 @@ export const taggedApi = baseApi.enhanceEndpoints({
 
 export function getTag(
   type: (typeof DETAIL_TAG_TYPES)[number],
-  { pullRequestId }: Pick<PullRequestKey, 'pullRequestId'>,
+  { pullRequestId }: Pick<PullRequestReference, 'pullRequestId'>,
 ) {
   return { type, id: pullRequestId };
 }
 
 /** A vote or a status change also adds a system thread and reevaluates the policies. */
-export function getAllTags(key: PullRequestKey) {
-  return [PULL_REQUEST_LIST_TAG, ...DETAIL_TAG_TYPES.map(type => getTag(type, key))];
+export function getAllTags(reference: PullRequestReference) {
+  return [PULL_REQUEST_LIST_TAG, ...DETAIL_TAG_TYPES.map(type => getTag(type, reference))];
 }

@@ -8,7 +8,7 @@ import {
 } from '../../../shared/api';
 import type { DiffPosition } from '../../repos';
 import { MERGE_BASE, type Comparison } from '../model/iteration';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 import {
   getCommentThreads,
   type Thread,
@@ -28,7 +28,7 @@ import {
 const ROOT_COMMENT_ID = 1;
 
 export interface ThreadQuery {
-  key: PullRequestKey;
+  reference: PullRequestReference;
   /** Moves each position to where its line is in this diff. Otherwise it is the original one. */
   comparison?: Comparison;
 }
@@ -43,28 +43,32 @@ export interface ThreadAnchor {
 }
 
 export interface NewThread extends RetriableWrite {
-  key: PullRequestKey;
+  reference: PullRequestReference;
   content: string;
   anchor?: ThreadAnchor;
 }
 
-interface ThreadKey {
-  key: PullRequestKey;
+interface ThreadReference {
+  reference: PullRequestReference;
   threadId: number;
 }
 
-export type ThreadStatusUpdate = ThreadKey & { status: ThreadStatus };
-export type CommentKey = ThreadKey & { commentId: number };
+export type ThreadStatusUpdate = ThreadReference & { status: ThreadStatus };
+export type CommentReference = ThreadReference & { commentId: number };
 /** Edits the comment with `commentId`, or adds a reply when it is absent. */
-export type CommentUpdate = ThreadKey & RetriableWrite & { commentId?: number; content: string };
+export type CommentUpdate = ThreadReference &
+  RetriableWrite & { commentId?: number; content: string };
 
 export async function fetchThreads(
   client: HttpClient,
-  { key, comparison }: ThreadQuery,
+  { reference, comparison }: ThreadQuery,
 ): Promise<Thread[]> {
-  const threads = await client.getList<ThreadResponse>(getPullRequestPath(key, apiPath`/threads`), {
-    params: { $iteration: comparison?.iterationId, $baseIteration: comparison?.baseIterationId },
-  });
+  const threads = await client.getList<ThreadResponse>(
+    getPullRequestPath(reference, apiPath`/threads`),
+    {
+      params: { $iteration: comparison?.iterationId, $baseIteration: comparison?.baseIterationId },
+    },
+  );
   return mapThreads(threads);
 }
 
@@ -90,13 +94,16 @@ function toThreadContexts(anchor: ThreadAnchor) {
 
 async function postThread(
   client: HttpClient,
-  { key, content, anchor }: NewThread,
+  { reference, content, anchor }: NewThread,
 ): Promise<Thread> {
-  const thread = await client.post<ThreadResponse>(getPullRequestPath(key, apiPath`/threads`), {
-    status: 'active',
-    comments: [{ parentCommentId: 0, content, commentType: 'text' }],
-    ...(anchor && toThreadContexts(anchor)),
-  });
+  const thread = await client.post<ThreadResponse>(
+    getPullRequestPath(reference, apiPath`/threads`),
+    {
+      status: 'active',
+      comments: [{ parentCommentId: 0, content, commentType: 'text' }],
+      ...(anchor && toThreadContexts(anchor)),
+    },
+  );
   return mapThread(thread);
 }
 
@@ -105,11 +112,11 @@ export function createThread(
   newThread: NewThread,
   context: OperationContext,
 ): Promise<Thread> {
-  const { key, content, anchor } = newThread;
+  const { reference, content, anchor } = newThread;
   return createRecordOnce(context, newThread, {
     createRecord: () => postThread(client, newThread),
     async fetchEqualRecords() {
-      return getCommentThreads(await fetchThreads(client, { key }))
+      return getCommentThreads(await fetchThreads(client, { reference }))
         .filter(
           ({ filePath, position }) =>
             filePath === anchor?.filePath && position?.line === anchor?.position.line,
@@ -126,28 +133,28 @@ export function createThread(
 
 export async function setThreadStatus(
   client: HttpClient,
-  { key, threadId, status }: ThreadStatusUpdate,
+  { reference, threadId, status }: ThreadStatusUpdate,
 ): Promise<void> {
-  await client.patch(getPullRequestPath(key, apiPath`/threads/${threadId}`), { status });
+  await client.patch(getPullRequestPath(reference, apiPath`/threads/${threadId}`), { status });
 }
 
-function getCommentPath({ key, threadId, commentId }: CommentKey) {
-  return getPullRequestPath(key, apiPath`/threads/${threadId}/comments/${commentId}`);
+function getCommentPath({ reference, threadId, commentId }: CommentReference) {
+  return getPullRequestPath(reference, apiPath`/threads/${threadId}/comments/${commentId}`);
 }
 
 async function fetchThreadComments(
   client: HttpClient,
-  { key, threadId }: ThreadKey,
+  { reference, threadId }: ThreadReference,
 ): Promise<ThreadComment[]> {
-  const threads = getCommentThreads(await fetchThreads(client, { key }));
+  const threads = getCommentThreads(await fetchThreads(client, { reference }));
   return threads.find(({ id }) => id === threadId)?.comments ?? [];
 }
 
 function createReply(client: HttpClient, reply: CommentUpdate, context: OperationContext) {
-  const { key, threadId, content } = reply;
+  const { reference, threadId, content } = reply;
   return createRecordOnce(context, reply, {
     async createRecord() {
-      const path = getPullRequestPath(key, apiPath`/threads/${threadId}/comments`);
+      const path = getPullRequestPath(reference, apiPath`/threads/${threadId}/comments`);
       const body = { parentCommentId: ROOT_COMMENT_ID, content, commentType: 'text' };
       return mapComment(await client.post<CommentResponse>(path, body));
     },
@@ -164,20 +171,23 @@ export async function saveComment(
   update: CommentUpdate,
   context: OperationContext,
 ): Promise<ThreadComment> {
-  const { key, threadId, commentId, content } = update;
+  const { reference, threadId, commentId, content } = update;
   if (commentId === undefined) {
     return createReply(client, update, context);
   }
-  const path = getCommentPath({ key, threadId, commentId });
+  const path = getCommentPath({ reference, threadId, commentId });
   return mapComment(await client.patch<CommentResponse>(path, { content }));
 }
 
-export async function deleteComment(client: HttpClient, commentKey: CommentKey): Promise<void> {
-  const { key, threadId, commentId } = commentKey;
+export async function deleteComment(
+  client: HttpClient,
+  commentReference: CommentReference,
+): Promise<void> {
+  const { reference, threadId, commentId } = commentReference;
   await deleteRecordOnce(
-    () => client.delete(getCommentPath(commentKey)),
+    () => client.delete(getCommentPath(commentReference)),
     async () =>
-      (await fetchThreadComments(client, { key, threadId })).find(
+      (await fetchThreadComments(client, { reference, threadId })).find(
         ({ id, isDeleted }) => id === commentId && !isDeleted,
       ),
   );

@@ -1,5 +1,5 @@
 import { createQueryFn, invalidateOnSuccess, type OperationContext } from '../../../shared/api';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 import { getCommentThreads, type CommentThread, type Thread } from '../model/thread';
 import { getTag, taggedApi } from './tags';
 import {
@@ -8,7 +8,7 @@ import {
   fetchThreads,
   saveComment,
   setThreadStatus,
-  type CommentKey,
+  type CommentReference,
   type CommentUpdate,
   type NewThread,
   type ThreadQuery,
@@ -18,12 +18,12 @@ import {
 /** Shows the result of a write in the discussion and in each diff, ahead of their refetches. */
 function updateCachedThreads(
   { dispatch, getState }: OperationContext,
-  { pullRequestId }: PullRequestKey,
+  { pullRequestId }: PullRequestReference,
   applyChange: (threads: Thread[]) => void,
 ): void {
   threadsApi.util
     .selectCachedArgsForQuery(getState(), 'listPullRequestThreads')
-    .filter(query => query.key.pullRequestId === pullRequestId)
+    .filter(query => query.reference.pullRequestId === pullRequestId)
     .forEach(query => {
       dispatch(threadsApi.util.updateQueryData('listPullRequestThreads', query, applyChange));
     });
@@ -31,10 +31,10 @@ function updateCachedThreads(
 
 function updateCachedThread(
   context: OperationContext,
-  { key, threadId }: { key: PullRequestKey; threadId: number },
+  { reference, threadId }: { reference: PullRequestReference; threadId: number },
   applyChange: (thread: CommentThread) => void,
 ): void {
-  updateCachedThreads(context, key, threads =>
+  updateCachedThreads(context, reference, threads =>
     getCommentThreads(threads)
       .filter(({ id }) => id === threadId)
       .forEach(applyChange),
@@ -42,22 +42,24 @@ function updateCachedThread(
 }
 
 // A reply can reopen its thread, and a policy can require every thread to be resolved.
-const invalidatesTags = invalidateOnSuccess(({ key }: { key: PullRequestKey }) => [
-  getTag('PullRequestThreads', key),
-  getTag('PullRequestPolicies', key),
-]);
+const invalidatesTags = invalidateOnSuccess(
+  ({ reference }: { reference: PullRequestReference }) => [
+    getTag('PullRequestThreads', reference),
+    getTag('PullRequestPolicies', reference),
+  ],
+);
 
 const threadsApi = taggedApi.injectEndpoints({
   endpoints: build => ({
     listPullRequestThreads: build.query<Thread[], ThreadQuery>({
       queryFn: createQueryFn(fetchThreads),
-      providesTags: (_result, _error, { key }) => [getTag('PullRequestThreads', key)],
+      providesTags: (_result, _error, { reference }) => [getTag('PullRequestThreads', reference)],
     }),
 
     createPullRequestThread: build.mutation<null, NewThread>({
       queryFn: createQueryFn(async (client, request, context) => {
         const thread = await createThread(client, request, context);
-        updateCachedThreads(context, request.key, threads => {
+        updateCachedThreads(context, request.reference, threads => {
           if (threads.every(({ id }) => id !== thread.id)) {
             threads.push(thread);
           }
@@ -92,7 +94,7 @@ const threadsApi = taggedApi.injectEndpoints({
       invalidatesTags,
     }),
 
-    deletePullRequestComment: build.mutation<null, CommentKey>({
+    deletePullRequestComment: build.mutation<null, CommentReference>({
       queryFn: createQueryFn(async (client, request, context) => {
         await deleteComment(client, request);
         updateCachedThread(context, request, thread => {

@@ -4,12 +4,16 @@ import { getPageItems } from '../../../shared/api';
 import { QueryList } from '../../../shared/ui';
 import { CommitRow } from '../../repos';
 import { useListPullRequestCommitsInfiniteQuery } from '../api/contentApi';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 
-export function CommitsTab({ pullRequestKey }: { pullRequestKey: PullRequestKey }) {
+export function CommitsTab({
+  pullRequestReference,
+}: {
+  pullRequestReference: PullRequestReference;
+}) {
   const { t } = useTranslation('pullRequests');
-  const commitsQuery = useListPullRequestCommitsInfiniteQuery(pullRequestKey);
-  const { project, repository } = pullRequestKey;
+  const commitsQuery = useListPullRequestCommitsInfiniteQuery(pullRequestReference);
+  const { project, repository } = pullRequestReference;
 
   return (
     <QueryList

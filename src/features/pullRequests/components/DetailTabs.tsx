@@ -95,7 +95,7 @@ export function DetailTabs({ review, pullRequest, tab, onTabChange }: DetailTabs
       {tab === 'discussion' && (
         <DiscussionTab review={review} filter={threadFilter} onFilterChange={setThreadFilter} />
       )}
-      {tab === 'commits' && <CommitsTab pullRequestKey={review.key} />}
+      {tab === 'commits' && <CommitsTab pullRequestReference={review.reference} />}
     </>
   );
 }

@@ -2,11 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useListPullRequestChangesQuery } from '../api/contentApi';
 import { useListPullRequestThreadsQuery } from '../api/threadsApi';
 import type { Comparison } from '../model/iteration';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 
 /** Loads the files that differ in `comparison`, and the threads at their lines in those files. */
-export function useComparison(key: PullRequestKey, comparison: Comparison | undefined) {
-  const argument = comparison ? { key, comparison } : skipToken;
+export function useComparison(reference: PullRequestReference, comparison: Comparison | undefined) {
+  const argument = comparison ? { reference, comparison } : skipToken;
   // An iteration never changes.
   const changesQuery = useListPullRequestChangesQuery(argument, {
     refetchOnMountOrArgChange: false,

@@ -1,9 +1,9 @@
 import type { PullRequestUpdate } from '../api/pullRequestRequests';
 import { useUpdatePullRequestMutation } from '../api/pullRequestsApi';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 
-/** Returns a function that updates the pull request at `key`, and rejects with an `ApiError`. */
-export function usePullRequestUpdate(key: PullRequestKey) {
+/** Returns a function that updates the pull request at `reference`, and rejects with an `ApiError`. */
+export function usePullRequestUpdate(reference: PullRequestReference) {
   const [updatePullRequest] = useUpdatePullRequestMutation();
-  return (update: PullRequestUpdate) => updatePullRequest({ key, update }).unwrap();
+  return (update: PullRequestUpdate) => updatePullRequest({ reference, update }).unwrap();
 }

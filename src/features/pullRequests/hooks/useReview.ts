@@ -16,13 +16,13 @@ const BUILD_POLL_INTERVAL_MS = 10_000;
 
 /** Loads, in parallel, what the tabs and the actions of the detail screen share. */
 export function useReview({ project, repository, pullRequestId, placeholder }: DetailParams) {
-  const key = { project, repository, pullRequestId };
+  const reference = { project, repository, pullRequestId };
   const user = useCurrentUser();
-  const detailQuery = useGetPullRequestQuery(key);
+  const detailQuery = useGetPullRequestQuery(reference);
   const detail = detailQuery.currentData;
   const pullRequest = detail?.pullRequest ?? placeholder;
-  const threadsQuery = useListPullRequestThreadsQuery({ key });
-  const workItemsQuery = useListPullRequestWorkItemsQuery(key);
+  const threadsQuery = useListPullRequestThreadsQuery({ reference });
+  const workItemsQuery = useListPullRequestWorkItemsQuery(reference);
   const policiesQuery = useGetPullRequestPoliciesQuery(
     pullRequest ? { projectId: pullRequest.projectId, pullRequestId } : skipToken,
   );
@@ -52,7 +52,7 @@ export function useReview({ project, repository, pullRequestId, placeholder }: D
   );
   const hasPushSinceVote = iteration && votedIteration && votedIteration.id < iteration.id;
   const comparison = iteration && { iterationId: iteration.id, baseIterationId: MERGE_BASE };
-  const { changesQuery, trackedThreadsQuery } = useComparison(key, comparison);
+  const { changesQuery, trackedThreadsQuery } = useComparison(reference, comparison);
 
   function refetchAll() {
     const queries = [detailQuery, threadsQuery, trackedThreadsQuery, workItemsQuery, policiesQuery];
@@ -62,7 +62,7 @@ export function useReview({ project, repository, pullRequestId, placeholder }: D
   }
 
   return {
-    key,
+    reference,
     pullRequest,
     detailQuery,
     threadsQuery,

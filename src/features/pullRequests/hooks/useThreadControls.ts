@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import type { PullRequestKey } from '../model/pullRequest';
+import type { PullRequestReference } from '../model/pullRequest';
 import { isResolved, type CommentThread } from '../model/thread';
 
 /** Holds the state of a list's thread cards, which the list recycles. */
-export function useThreadControls(pullRequestKey: PullRequestKey) {
+export function useThreadControls(pullRequestReference: PullRequestReference) {
   const [expandedThreadIds, setExpandedThreadIds] = useState<number[]>([]);
   const [replyThread, setReplyThread] = useState<CommentThread>();
 
   return {
-    pullRequestKey,
+    pullRequestReference,
     replyThread,
     setReplyThread,
     isCollapsed: (thread: CommentThread) =>

@@ -1,8 +1,8 @@
-import type { PullRequest, PullRequestKey } from './pullRequest';
+import type { PullRequest, PullRequestReference } from './pullRequest';
 
 const LISTED_DESCRIPTION_LENGTH = 400;
 
-export interface DetailParams extends PullRequestKey {
+export interface DetailParams extends PullRequestReference {
   /** Shown until the pull request has loaded, and offline. A link provides none. */
   placeholder?: PullRequest;
 }

@@ -51,7 +51,7 @@ export interface PullRequest {
 }
 
 /** Addresses one pull request. `project` and `repository` hold a name or a GUID. */
-export interface PullRequestKey {
+export interface PullRequestReference {
   project: string;
   repository: string;
   pullRequestId: number;

@@ -36,7 +36,13 @@ function PullRequestDetail({ params }: { params: DetailParams }) {
       title={title}
       subtitle={pullRequest.repositoryName}
       headerRight={<MoreButton onPress={menu.open} />}
-      footer={tab === 'discussion' ? <DiscussionComposer pullRequestKey={review.key} /> : actionBar}
+      footer={
+        tab === 'discussion' ? (
+          <DiscussionComposer pullRequestReference={review.reference} />
+        ) : (
+          actionBar
+        )
+      }
     >
       <DetailTabs review={review} pullRequest={pullRequest} tab={tab} onTabChange={setTab} />
       <PullRequestMenu

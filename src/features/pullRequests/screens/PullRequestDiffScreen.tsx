@@ -14,11 +14,16 @@ import { useThreadControls } from '../hooks/useThreadControls';
 import { getCommentThreads } from '../model/thread';
 
 export function PullRequestDiffScreen({ route, navigation }: ScreenProps<'PullRequestDiff'>) {
-  const { pullRequestKey: key, comparison, fileIndex, position: initialPosition } = route.params;
+  const {
+    pullRequestReference: reference,
+    comparison,
+    fileIndex,
+    position: initialPosition,
+  } = route.params;
   const styles = useStyles();
-  const controls = useThreadControls(key);
+  const controls = useThreadControls(reference);
   const [anchor, setAnchor] = useState<ThreadAnchor>();
-  const { changesQuery, trackedThreadsQuery } = useComparison(key, comparison);
+  const { changesQuery, trackedThreadsQuery } = useComparison(reference, comparison);
   // The screen below this one has loaded the changes, and keeps them in the cache.
   const changes = changesQuery.currentData ?? [];
   const change = changes[fileIndex];
@@ -46,8 +51,8 @@ export function PullRequestDiffScreen({ route, navigation }: ScreenProps<'PullRe
 
   return (
     <DiffScreen
-      project={key.project}
-      repository={key.repository}
+      project={reference.project}
+      repository={reference.repository}
       changes={changes}
       index={fileIndex}
       initialLine={initialPosition}
@@ -59,7 +64,9 @@ export function PullRequestDiffScreen({ route, navigation }: ScreenProps<'PullRe
           {renderThreads()}
         </>
       }
-      barAccessory={<ViewedCheckbox pullRequestId={key.pullRequestId} change={change} hasLabel />}
+      barAccessory={
+        <ViewedCheckbox pullRequestId={reference.pullRequestId} change={change} hasLabel />
+      }
       onIndexChange={index => navigation.setParams({ fileIndex: index, position: undefined })}
       onLinePress={(position, lineText) =>
         setAnchor({ comparison, filePath, changeTrackingId, position, lineText })
@@ -68,7 +75,7 @@ export function PullRequestDiffScreen({ route, navigation }: ScreenProps<'PullRe
       <ReplySheet controls={controls} />
       {anchor && (
         <LineCommentSheet
-          pullRequestKey={key}
+          pullRequestReference={reference}
           anchor={anchor}
           onClose={() => setAnchor(undefined)}
         />

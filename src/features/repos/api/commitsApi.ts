@@ -8,9 +8,9 @@ import {
   type Page,
   type PageRequest,
 } from '../../../shared/api';
-import type { Commit, CommitLocator } from '../model/commit';
+import type { Commit, CommitReference } from '../model/commit';
 import type { FileChange } from '../model/fileChange';
-import type { BranchLocator } from '../model/repository';
+import type { BranchReference } from '../model/repository';
 import {
   mapCommit,
   mapFileChanges,
@@ -21,7 +21,7 @@ import {
 const COMMIT_PAGE_SIZE = 50;
 const CHANGE_PAGE_SIZE = 1000;
 
-async function fetchCommits(client: HttpClient, request: PageRequest<BranchLocator, number>) {
+async function fetchCommits(client: HttpClient, request: PageRequest<BranchReference, number>) {
   const { project, repository, branch } = request.queryArg;
   const responses = await client.getList<CommitResponse>(
     apiPath`/${project}/_apis/git/repositories/${repository}/commits`,
@@ -41,12 +41,15 @@ async function fetchCommits(client: HttpClient, request: PageRequest<BranchLocat
   };
 }
 
-async function fetchCommit(client: HttpClient, { project, repository, commitId }: CommitLocator) {
+async function fetchCommit(client: HttpClient, { project, repository, commitId }: CommitReference) {
   const path = apiPath`/${project}/_apis/git/repositories/${repository}/commits/${commitId}`;
   return mapCommit(await client.get<CommitResponse>(path));
 }
 
-async function fetchCommitChanges(client: HttpClient, request: PageRequest<CommitLocator, number>) {
+async function fetchCommitChanges(
+  client: HttpClient,
+  request: PageRequest<CommitReference, number>,
+) {
   const { project, repository, commitId } = request.queryArg;
   const { changes = [] } = await client.get<{ changes?: ChangeResponse[] }>(
     apiPath`/${project}/_apis/git/repositories/${repository}/commits/${commitId}/changes`,
@@ -61,13 +64,13 @@ async function fetchCommitChanges(client: HttpClient, request: PageRequest<Commi
 
 const commitsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listBranchCommits: build.infiniteQuery<Page<Commit, number>, BranchLocator, number>({
+    listBranchCommits: build.infiniteQuery<Page<Commit, number>, BranchReference, number>({
       infiniteQueryOptions: createPagingOptions(0),
       queryFn: createQueryFn(fetchCommits),
       onQueryStarted: syncListCache,
     }),
-    getCommit: build.query<Commit, CommitLocator>({ queryFn: createQueryFn(fetchCommit) }),
-    listCommitChanges: build.infiniteQuery<Page<FileChange, number>, CommitLocator, number>({
+    getCommit: build.query<Commit, CommitReference>({ queryFn: createQueryFn(fetchCommit) }),
+    listCommitChanges: build.infiniteQuery<Page<FileChange, number>, CommitReference, number>({
       infiniteQueryOptions: createPagingOptions(0),
       queryFn: createQueryFn(fetchCommitChanges),
     }),

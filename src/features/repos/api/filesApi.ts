@@ -7,7 +7,7 @@ import {
 } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
 import { MAX_FILE_BYTES, parseFileContent, type FileContent } from '../model/fileContent';
-import type { PathLocator, RepositoryLocator, TreeEntry } from '../model/repository';
+import type { PathReference, RepositoryReference, TreeEntry } from '../model/repository';
 
 /** Shorter than the default, because one entry can hold megabytes. */
 const KEEP_UNUSED_BLOBS_SECONDS = 120;
@@ -21,7 +21,7 @@ interface ItemResponse {
   gitObjectType: keyof typeof KIND_BY_OBJECT_TYPE;
 }
 
-interface BlobsArgument extends RepositoryLocator {
+interface BlobsArgument extends RepositoryReference {
   /** An undefined id yields empty text, as for the old version of an added file. */
   objectIds: (string | undefined)[];
 }
@@ -36,8 +36,8 @@ function compareEntries(left: TreeEntry, right: TreeEntry): number {
   return kindOrder || compareText(left.path, right.path);
 }
 
-async function fetchDirectory(client: HttpClient, locator: PathLocator): Promise<TreeEntry[]> {
-  const { project, repository, branch, path } = locator;
+async function fetchDirectory(client: HttpClient, reference: PathReference): Promise<TreeEntry[]> {
+  const { project, repository, branch, path } = reference;
   const items = await client.getList<ItemResponse>(
     apiPath`/${project}/_apis/git/repositories/${repository}/items`,
     {
@@ -59,7 +59,7 @@ async function fetchDirectory(client: HttpClient, locator: PathLocator): Promise
 /** Listings carry no sizes. Requests the size beside the content, and aborts an oversized one. */
 async function fetchBlob(
   client: HttpClient,
-  { project, repository }: RepositoryLocator,
+  { project, repository }: RepositoryReference,
   objectId: string,
 ): Promise<FileContent> {
   const path = apiPath`/${project}/_apis/git/repositories/${repository}/blobs/${objectId}`;
@@ -90,10 +90,10 @@ async function fetchBlob(
   }
 }
 
-function fetchBlobs(client: HttpClient, { objectIds, ...locator }: BlobsArgument) {
+function fetchBlobs(client: HttpClient, { objectIds, ...reference }: BlobsArgument) {
   return Promise.all(
     objectIds.map(async objectId =>
-      objectId ? fetchBlob(client, locator, objectId) : EMPTY_CONTENT,
+      objectId ? fetchBlob(client, reference, objectId) : EMPTY_CONTENT,
     ),
   );
 }
@@ -101,7 +101,7 @@ function fetchBlobs(client: HttpClient, { objectIds, ...locator }: BlobsArgument
 export const { useListDirectoryQuery, useLazyListDirectoryQuery, useGetBlobsQuery } =
   baseApi.injectEndpoints({
     endpoints: build => ({
-      listDirectory: build.query<TreeEntry[], PathLocator>({
+      listDirectory: build.query<TreeEntry[], PathReference>({
         queryFn: createQueryFn(fetchDirectory),
         onQueryStarted: syncListCache,
       }),

@@ -1,21 +1,21 @@
 import { apiPath, getWebUrl } from '../../../shared/api';
-import type { PathLocator, RepositoryLocator } from '../model/repository';
+import type { PathReference, RepositoryReference } from '../model/repository';
 
 /** Without `resolveLfs`, an image stored in Git LFS downloads as its pointer file. */
 const DOWNLOAD_QUERY = '%24format=octetstream&resolveLfs=true&api-version=7.1';
 
 export function getBlobImageUrl(
   organization: string,
-  locator: RepositoryLocator,
+  reference: RepositoryReference,
   objectId: string,
 ) {
-  const { project, repository } = locator;
+  const { project, repository } = reference;
   const blobPath = apiPath`/${project}/_apis/git/repositories/${repository}/blobs/${objectId}`;
   return `${getWebUrl(organization, blobPath)}?${DOWNLOAD_QUERY}`;
 }
 
-export function getItemImageUrl(organization: string, locator: PathLocator) {
-  const { project, repository, branch, path } = locator;
+export function getItemImageUrl(organization: string, reference: PathReference) {
+  const { project, repository, branch, path } = reference;
   const itemPath = apiPath`/${project}/_apis/git/repositories/${repository}/items?path=${path}&versionDescriptor.version=${branch}`;
   return `${getWebUrl(organization, itemPath)}&${DOWNLOAD_QUERY}`;
 }

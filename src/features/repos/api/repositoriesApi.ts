@@ -7,7 +7,7 @@ import {
   type HttpClient,
 } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
-import { getBranchName, type Repository, type RepositoryLocator } from '../model/repository';
+import { getBranchName, type Repository, type RepositoryReference } from '../model/repository';
 
 const BRANCH_PAGE_SIZE = 1000;
 
@@ -41,7 +41,7 @@ async function fetchRepositories(client: HttpClient, project: string): Promise<R
   return responses.map(mapRepository).sort(compareRepositories);
 }
 
-async function fetchBranches(client: HttpClient, { project, repository }: RepositoryLocator) {
+async function fetchBranches(client: HttpClient, { project, repository }: RepositoryReference) {
   const refs = await fetchAllPages<{ name: string }>(
     client,
     apiPath`/${project}/_apis/git/repositories/${repository}/refs`,
@@ -56,7 +56,7 @@ export const { useListRepositoriesQuery, useListBranchesQuery } = baseApi.inject
       queryFn: createQueryFn(fetchRepositories),
       onQueryStarted: syncListCache,
     }),
-    listBranches: build.query<string[], RepositoryLocator>({
+    listBranches: build.query<string[], RepositoryReference>({
       queryFn: createQueryFn(fetchBranches),
       onQueryStarted: syncListCache,
     }),

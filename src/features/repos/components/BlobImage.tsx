@@ -6,22 +6,22 @@ import { useImageUri, useScope } from '../../../shared/api';
 import { defineStyles, radii, spacing, useTheme } from '../../../shared/theme';
 import { EmptyState } from '../../../shared/ui';
 import { getBlobImageUrl } from '../api/imageUrls';
-import type { RepositoryLocator } from '../model/repository';
+import type { RepositoryReference } from '../model/repository';
 
 interface BlobImageProps {
-  locator: RepositoryLocator;
+  reference: RepositoryReference;
   objectId: string;
   /** The name that a screen reader announces. */
   label: string;
 }
 
 /** Fits an image of the repository into the available space. */
-export function BlobImage({ locator, objectId, label }: BlobImageProps) {
+export function BlobImage({ reference, objectId, label }: BlobImageProps) {
   const { t } = useTranslation(['repos', 'common']);
   const styles = useStyles();
   const { colors } = useTheme();
   const { organization } = useScope();
-  const { uri, hasFailed } = useImageUri(getBlobImageUrl(organization, locator, objectId));
+  const { uri, hasFailed } = useImageUri(getBlobImageUrl(organization, reference, objectId));
   const [undecodableUri, setUndecodableUri] = useState<string | null>(null);
 
   if (hasFailed || uri === undecodableUri) {

@@ -5,17 +5,17 @@ import { useDisclosure } from '../../../shared/hooks';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { defineStyles, spacing } from '../../../shared/theme';
 import { Button, Chip } from '../../../shared/ui';
-import type { BranchLocator } from '../model/repository';
+import type { BranchReference } from '../model/repository';
 import { BranchSheet } from './BranchSheet';
 
 interface BranchBarProps {
-  locator: BranchLocator;
+  reference: BranchReference;
   isDefaultBranch: boolean;
   onBranchChange: (branch: string) => void;
 }
 
-export function BranchBar({ locator, isDefaultBranch, onBranchChange }: BranchBarProps) {
-  const { project, repository, branch } = locator;
+export function BranchBar({ reference, isDefaultBranch, onBranchChange }: BranchBarProps) {
+  const { project, repository, branch } = reference;
   const { t } = useTranslation('repos');
   const styles = useStyles();
   const navigation = useStackNavigation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Icon, OptionSheet } from '../../../shared/ui';
 import { useListBranchesQuery } from '../api/repositoriesApi';
 import { useRepository } from '../hooks/useRepository';
-import type { RepositoryLocator } from '../model/repository';
+import type { RepositoryReference } from '../model/repository';
 
-interface BranchSheetProps extends RepositoryLocator {
+interface BranchSheetProps extends RepositoryReference {
   /** Defaults to "Branch". */
   title?: string;
   /** Branch names have no `refs/heads/` prefix. */

@@ -6,18 +6,18 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { defineStyles, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/theme';
 import { Icon, Text, Touchable } from '../../../shared/ui';
 import { getPathSegments, joinPathSegments } from '../model/paths';
-import type { PathLocator } from '../model/repository';
+import type { PathReference } from '../model/repository';
 
-export function Breadcrumb({ locator }: { locator: PathLocator }) {
+export function Breadcrumb({ reference }: { reference: PathReference }) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  const segments = getPathSegments(locator.path);
-  const ancestorNames = [locator.repository, ...segments.slice(0, -1)];
+  const segments = getPathSegments(reference.path);
+  const ancestorNames = [reference.repository, ...segments.slice(0, -1)];
 
   /** Returns to the directory's own screen if the stack has one, so that Back keeps going up. */
   function openAncestor(depth: number) {
-    const params = { ...locator, path: joinPathSegments(segments.slice(0, depth)) };
+    const params = { ...reference, path: joinPathSegments(segments.slice(0, depth)) };
     const popCount = navigation
       .getState()
       .routes.toReversed()

@@ -7,7 +7,7 @@ import { useFormatters } from '../../../shared/hooks';
 import { ListSectionHeader, QueryList } from '../../../shared/ui';
 import { useListBranchCommitsInfiniteQuery } from '../api/commitsApi';
 import { groupCommitsByDay } from '../model/commitListRows';
-import type { BranchLocator } from '../model/repository';
+import type { BranchReference } from '../model/repository';
 import { CommitRow } from './CommitRow';
 
 function DayHeader({ date }: { date: string }) {
@@ -20,9 +20,9 @@ function DayHeader({ date }: { date: string }) {
   return <ListSectionHeader title={isYesterday(date) ? t('commit.yesterday') : formatDate(date)} />;
 }
 
-export function CommitList({ locator }: { locator: BranchLocator }) {
+export function CommitList({ reference }: { reference: BranchReference }) {
   const { t } = useTranslation('repos');
-  const commitsQuery = useListBranchCommitsInfiniteQuery(locator);
+  const commitsQuery = useListBranchCommitsInfiniteQuery(reference);
   const commits = getPageItems(commitsQuery.currentData, commit => commit.commitId);
 
   return (
@@ -37,7 +37,11 @@ export function CommitList({ locator }: { locator: BranchLocator }) {
         kind === 'day' ? (
           <DayHeader date={commit.committedDate} />
         ) : (
-          <CommitRow project={locator.project} repository={locator.repository} commit={commit} />
+          <CommitRow
+            project={reference.project}
+            repository={reference.repository}
+            commit={commit}
+          />
         )
       }
     />

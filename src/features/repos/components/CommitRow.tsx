@@ -10,9 +10,9 @@ import {
   type Commit,
   type CommitDetailParams,
 } from '../model/commit';
-import type { RepositoryLocator } from '../model/repository';
+import type { RepositoryReference } from '../model/repository';
 
-interface CommitRowProps extends RepositoryLocator {
+interface CommitRowProps extends RepositoryReference {
   commit: Commit;
   /** Defaults to opening the commit. */
   onPress?: () => void;

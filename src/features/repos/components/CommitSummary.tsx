@@ -6,15 +6,15 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { defineStyles, MIN_TOUCH_TARGET_DP, spacing } from '../../../shared/theme';
 import { Avatar, Chip, Text } from '../../../shared/ui';
 import { getShortCommitId, splitCommitMessage, type Commit } from '../model/commit';
-import type { RepositoryLocator } from '../model/repository';
+import type { RepositoryReference } from '../model/repository';
 import { CommitMessageText } from './CommitMessageText';
 
 interface CommitSummaryProps {
-  locator: RepositoryLocator;
+  reference: RepositoryReference;
   commit: Commit;
 }
 
-export function CommitSummary({ locator, commit }: CommitSummaryProps) {
+export function CommitSummary({ reference, commit }: CommitSummaryProps) {
   const { t } = useTranslation('repos');
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
@@ -42,7 +42,7 @@ export function CommitSummary({ locator, commit }: CommitSummaryProps) {
               key={commitId}
               label={t('commit.parent', { commitId: getShortCommitId(commitId) })}
               icon={commitIcon}
-              onPress={() => navigation.push('CommitDetail', { ...locator, commitId })}
+              onPress={() => navigation.push('CommitDetail', { ...reference, commitId })}
             />
           ))}
         </View>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { QueryList } from '../../../shared/ui';
 import { useListDirectoryQuery } from '../api/filesApi';
 import { isReadmePath } from '../model/paths';
-import type { PathLocator } from '../model/repository';
+import type { PathReference } from '../model/repository';
 import { Readme } from './Readme';
 import { TreeEntryRow, TreeSkeleton } from './TreeEntryRow';
 
-export function DirectoryList({ locator }: { locator: PathLocator }) {
+export function DirectoryList({ reference }: { reference: PathReference }) {
   const { t } = useTranslation('repos');
-  const directoryQuery = useListDirectoryQuery(locator);
+  const directoryQuery = useListDirectoryQuery(reference);
   const entries = directoryQuery.currentData;
   const readme = entries?.find(entry => entry.kind === 'file' && isReadmePath(entry.path));
 
@@ -20,10 +20,12 @@ export function DirectoryList({ locator }: { locator: PathLocator }) {
       getKey={entry => entry.path}
       empty={{ icon: directoryIcon, message: t('repository.noFiles') }}
       footer={
-        readme && <Readme locator={{ ...locator, path: readme.path }} objectId={readme.objectId} />
+        readme && (
+          <Readme reference={{ ...reference, path: readme.path }} objectId={readme.objectId} />
+        )
       }
       skeleton={<TreeSkeleton />}
-      renderItem={({ item }) => <TreeEntryRow locator={locator} entry={item} />}
+      renderItem={({ item }) => <TreeEntryRow reference={reference} entry={item} />}
     />
   );
 }

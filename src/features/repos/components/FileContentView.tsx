@@ -8,7 +8,7 @@ import { EmptyState, ScrollContent, Tabs } from '../../../shared/ui';
 import { useShareActions } from '../../../shared/ui/useShareActions';
 import { MAX_FILE_BYTES, type FileContent } from '../model/fileContent';
 import { isMarkdownPath } from '../model/paths';
-import type { PathLocator } from '../model/repository';
+import type { PathReference } from '../model/repository';
 import { getItemWebPath } from '../model/webPaths';
 import { MarkdownDocument } from './MarkdownDocument';
 import { SourceView } from './SourceView';
@@ -16,16 +16,16 @@ import { SourceView } from './SourceView';
 const TAB_NAMES = ['preview', 'source'] as const;
 
 interface FileContentViewProps {
-  locator: PathLocator;
+  reference: PathReference;
   content: FileContent;
 }
 
-export function FileContentView({ locator, content }: FileContentViewProps) {
+export function FileContentView({ reference, content }: FileContentViewProps) {
   const { t } = useTranslation(['repos', 'common']);
   const styles = useStyles();
   const { formatFileSize } = useFormatters();
-  const shareActions = useShareActions(getItemWebPath(locator));
-  const isMarkdown = isMarkdownPath(locator.path);
+  const shareActions = useShareActions(getItemWebPath(reference));
+  const isMarkdown = isMarkdownPath(reference.path);
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>(
     isMarkdown ? 'preview' : 'source',
   );
@@ -54,10 +54,10 @@ export function FileContentView({ locator, content }: FileContentViewProps) {
       )}
       {tabName === 'preview' ? (
         <ScrollContent style={styles.preview}>
-          <MarkdownDocument locator={locator} text={content.text} />
+          <MarkdownDocument reference={reference} text={content.text} />
         </ScrollContent>
       ) : (
-        <SourceView path={locator.path} text={content.text} byteCount={content.byteCount} />
+        <SourceView path={reference.path} text={content.text} byteCount={content.byteCount} />
       )}
     </>
   );

@@ -5,21 +5,21 @@ import { Notice } from '../../../shared/ui';
 import { getItemImageUrl } from '../api/imageUrls';
 import { useOpenRelativeLink } from '../hooks/useOpenRelativeLink';
 import { resolveRelativePath } from '../model/paths';
-import type { PathLocator } from '../model/repository';
+import type { PathReference } from '../model/repository';
 
 /** Rendered Markdown is not virtualized. The source view shows the whole of a longer file. */
 const MAX_PREVIEW_LENGTH = 50_000;
 
 interface MarkdownDocumentProps {
-  locator: PathLocator;
+  reference: PathReference;
   text: string;
 }
 
 /** A Markdown file whose relative links and images resolve within its branch. */
-export function MarkdownDocument({ locator, text }: MarkdownDocumentProps) {
+export function MarkdownDocument({ reference, text }: MarkdownDocumentProps) {
   const { t } = useTranslation('repos');
   const { organization } = useScope();
-  const openRelativeLink = useOpenRelativeLink(locator);
+  const openRelativeLink = useOpenRelativeLink(reference);
 
   return (
     <>
@@ -29,8 +29,8 @@ export function MarkdownDocument({ locator, text }: MarkdownDocumentProps) {
         isReflowed
         resolveRelativeImage={src =>
           getItemImageUrl(organization, {
-            ...locator,
-            path: resolveRelativePath(locator.path, src),
+            ...reference,
+            path: resolveRelativePath(reference.path, src),
           })
         }
         onRelativeLinkPress={openRelativeLink}

@@ -4,16 +4,16 @@ import { radii, spacing } from '../../../shared/theme';
 import { InlineQueryError, Panel, Section, Skeleton, SkeletonBlock } from '../../../shared/ui';
 import { useBlobQuery } from '../hooks/useBlobQuery';
 import { getFileName } from '../model/paths';
-import type { PathLocator } from '../model/repository';
+import type { PathReference } from '../model/repository';
 import { MarkdownDocument } from './MarkdownDocument';
 
 interface ReadmeProps {
-  locator: PathLocator;
+  reference: PathReference;
   objectId: string;
 }
 
-export function Readme({ locator, objectId }: ReadmeProps) {
-  const contentQuery = useBlobQuery(locator, [objectId]);
+export function Readme({ reference, objectId }: ReadmeProps) {
+  const contentQuery = useBlobQuery(reference, [objectId]);
   const isOffline = useIsOffline();
   const content = contentQuery.currentData?.[0];
 
@@ -22,10 +22,10 @@ export function Readme({ locator, objectId }: ReadmeProps) {
   }
   return (
     <View style={styles.container}>
-      <Section title={getFileName(locator.path)}>
+      <Section title={getFileName(reference.path)}>
         {content?.kind === 'text' && (
           <Panel style={styles.container}>
-            <MarkdownDocument locator={locator} text={content.text} />
+            <MarkdownDocument reference={reference} text={content.text} />
           </Panel>
         )}
         {!content && contentQuery.isFetching && (

@@ -18,13 +18,13 @@ import {
 import { useOpenTreeEntry } from '../hooks/useOpenTreeEntry';
 import { getShortCommitId } from '../model/commit';
 import { getFileName, isImagePath, isMarkdownPath } from '../model/paths';
-import type { BranchLocator, TreeEntry } from '../model/repository';
+import type { BranchReference, TreeEntry } from '../model/repository';
 
 const ICON_SIZE_DP = 22;
 const SKELETON_NAME_WIDTHS = ['22%', '30%', '18%', '52%', '34%', '44%', '38%'] as const;
 
 interface TreeEntryRowProps {
-  locator: BranchLocator;
+  reference: BranchReference;
   entry: TreeEntry;
 }
 
@@ -38,9 +38,9 @@ function getEntryIcon({ kind, path }: TreeEntry): IconSource {
   return isMarkdownPath(path) ? documentIcon : fileIcon;
 }
 
-export function TreeEntryRow({ locator, entry }: TreeEntryRowProps) {
+export function TreeEntryRow({ reference, entry }: TreeEntryRowProps) {
   const { t } = useTranslation('repos');
-  const openTreeEntry = useOpenTreeEntry(locator);
+  const openTreeEntry = useOpenTreeEntry(reference);
   const isDirectory = entry.kind === 'directory';
   const isSubmodule = entry.kind === 'submodule';
   const commitId = getShortCommitId(entry.objectId);

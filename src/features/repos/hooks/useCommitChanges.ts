@@ -1,8 +1,8 @@
 import { getPageItems } from '../../../shared/api';
 import { useListCommitChangesInfiniteQuery } from '../api/commitsApi';
-import type { CommitLocator } from '../model/commit';
+import type { CommitReference } from '../model/commit';
 
-export function useCommitChanges({ project, repository, commitId }: CommitLocator) {
+export function useCommitChanges({ project, repository, commitId }: CommitReference) {
   const changesQuery = useListCommitChangesInfiniteQuery(
     { project, repository, commitId },
     // A commit never changes.

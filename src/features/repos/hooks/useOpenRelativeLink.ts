@@ -4,11 +4,11 @@ import { useStackNavigation } from '../../../shared/navigation/routes';
 import { showErrorToast, showToast } from '../../../shared/ui';
 import { useLazyListDirectoryQuery } from '../api/filesApi';
 import { formatPath, getParentPath, resolveRelativePath, ROOT_PATH } from '../model/paths';
-import type { PathLocator } from '../model/repository';
+import type { PathReference } from '../model/repository';
 import { useOpenTreeEntry } from './useOpenTreeEntry';
 
 /** Returns a function that opens the file or directory that a link in `document` refers to. */
-export function useOpenRelativeLink(document: PathLocator): (href: string) => void {
+export function useOpenRelativeLink(document: PathReference): (href: string) => void {
   const { t } = useTranslation('repos');
   const navigation = useStackNavigation();
   const [listDirectory] = useLazyListDirectoryQuery();

@@ -1,7 +1,7 @@
 import { useStackNavigation } from '../../../shared/navigation/routes';
-import type { BranchLocator, TreeEntry } from '../model/repository';
+import type { BranchReference, TreeEntry } from '../model/repository';
 
-export function useOpenTreeEntry({ project, repository, branch }: BranchLocator) {
+export function useOpenTreeEntry({ project, repository, branch }: BranchReference) {
   const navigation = useStackNavigation();
 
   return function openTreeEntry({ kind, path, objectId }: TreeEntry) {

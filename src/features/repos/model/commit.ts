@@ -1,5 +1,5 @@
 import type { Identity } from '../../../shared/api';
-import type { RepositoryLocator } from './repository';
+import type { RepositoryReference } from './repository';
 
 const SHORT_COMMIT_ID_LENGTH = 8;
 
@@ -21,11 +21,11 @@ export interface Commit {
   parentIds?: string[];
 }
 
-export interface CommitLocator extends RepositoryLocator {
+export interface CommitReference extends RepositoryReference {
   commitId: string;
 }
 
-export interface CommitDetailParams extends CommitLocator {
+export interface CommitDetailParams extends CommitReference {
   /** The row that was pressed, shown until the commit has loaded. Its message can be truncated. */
   placeholder?: Commit;
 }

@@ -8,16 +8,16 @@ export interface Repository {
 }
 
 /** Each value is a name or a GUID. */
-export interface RepositoryLocator {
+export interface RepositoryReference {
   project: string;
   repository: string;
 }
 
-export interface BranchLocator extends RepositoryLocator {
+export interface BranchReference extends RepositoryReference {
   branch: string;
 }
 
-export interface PathLocator extends BranchLocator {
+export interface PathReference extends BranchReference {
   /** Absolute, such as `/src/index.ts`. */
   path: string;
 }

@@ -1,14 +1,14 @@
 import { apiPath, type ApiPath } from '../../../shared/api';
-import type { CommitLocator } from './commit';
-import type { PathLocator, RepositoryLocator } from './repository';
+import type { CommitReference } from './commit';
+import type { PathReference, RepositoryReference } from './repository';
 
-export function getItemWebPath(locator: RepositoryLocator & Partial<PathLocator>): ApiPath {
-  const { project, repository, branch, path } = locator;
+export function getItemWebPath(reference: RepositoryReference & Partial<PathReference>): ApiPath {
+  const { project, repository, branch, path } = reference;
   return branch && path
     ? apiPath`/${project}/_git/${repository}?path=${path}&version=GB${branch}`
     : apiPath`/${project}/_git/${repository}`;
 }
 
-export function getCommitWebPath({ project, repository, commitId }: CommitLocator): ApiPath {
+export function getCommitWebPath({ project, repository, commitId }: CommitReference): ApiPath {
   return apiPath`/${project}/_git/${repository}/commit/${commitId}`;
 }

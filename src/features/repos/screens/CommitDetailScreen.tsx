@@ -23,14 +23,14 @@ import { getCommitWebPath } from '../model/webPaths';
 
 export function CommitDetailScreen({ route, navigation }: ScreenProps<'CommitDetail'>) {
   const { t } = useTranslation('repos');
-  const { placeholder, ...locator }: CommitDetailParams = route.params;
-  const commitQuery = useGetCommitQuery(locator, { refetchOnMountOrArgChange: false });
-  const { changesQuery, changes } = useCommitChanges(locator);
-  const repositoryName = useRepository(locator)?.name;
-  const copyIdAction = useCopyAction(t('commit.copyId'), locator.commitId);
+  const { placeholder, ...reference }: CommitDetailParams = route.params;
+  const commitQuery = useGetCommitQuery(reference, { refetchOnMountOrArgChange: false });
+  const { changesQuery, changes } = useCommitChanges(reference);
+  const repositoryName = useRepository(reference)?.name;
+  const copyIdAction = useCopyAction(t('commit.copyId'), reference.commitId);
 
   const commit = commitQuery.currentData ?? placeholder;
-  const title = t('commit.title', { commitId: getShortCommitId(locator.commitId) });
+  const title = t('commit.title', { commitId: getShortCommitId(reference.commitId) });
   const countKey = changesQuery.hasNextPage ? 'commit.changedFilesPartial' : 'commit.changedFiles';
   const haveChangesFailed = !changes && changesQuery.isError && !changesQuery.isFetching;
 
@@ -40,7 +40,7 @@ export function CommitDetailScreen({ route, navigation }: ScreenProps<'CommitDet
 
   const header = (
     <>
-      {commit && <CommitSummary locator={locator} commit={commit} />}
+      {commit && <CommitSummary reference={reference} commit={commit} />}
       <ListSectionHeader
         title={changes ? t(countKey, { count: changes.length }) : t('diff.changedFiles')}
       />
@@ -53,13 +53,13 @@ export function CommitDetailScreen({ route, navigation }: ScreenProps<'CommitDet
       title={title}
       subtitle={repositoryName}
 
-      webPath={getCommitWebPath(locator)}
+      webPath={getCommitWebPath(reference)}
       actions={[copyIdAction]}
     >
       {commitQuery.isError && changesQuery.isSuccess && <QueryStatus query={commitQuery} />}
       {haveChangesFailed ? (
         <ScrollView contentContainerStyle={styles.errorContent}>
-          {commit && <CommitSummary locator={locator} commit={commit} />}
+          {commit && <CommitSummary reference={reference} commit={commit} />}
           <ErrorState
             error={changesQuery.error}
             onRetry={() => {
@@ -88,7 +88,7 @@ export function CommitDetailScreen({ route, navigation }: ScreenProps<'CommitDet
           renderItem={({ item, index }) => (
             <FileChangeRow
               change={item}
-              onPress={() => navigation.navigate('CommitDiff', { ...locator, fileIndex: index })}
+              onPress={() => navigation.navigate('CommitDiff', { ...reference, fileIndex: index })}
             />
           )}
           onRefresh={refreshCommit}

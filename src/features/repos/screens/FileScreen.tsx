@@ -21,11 +21,11 @@ const MAX_COPY_LENGTH = 200_000;
 
 export function FileScreen({ route }: ScreenProps<'RepositoryFile'>) {
   const { t } = useTranslation('repos');
-  const { objectId, ...locator } = route.params;
-  const { branch, path } = locator;
+  const { objectId, ...reference } = route.params;
+  const { branch, path } = reference;
   const fileName = getFileName(path);
   const isImage = isImagePath(path);
-  const contentQuery = useBlobQuery(locator, isImage ? undefined : [objectId]);
+  const contentQuery = useBlobQuery(reference, isImage ? undefined : [objectId]);
   const content = contentQuery.currentData?.[0];
 
   const text = content?.kind === 'text' ? content.text : '';
@@ -40,12 +40,12 @@ export function FileScreen({ route }: ScreenProps<'RepositoryFile'>) {
     <ShareableScreen
       title={fileName}
       subtitle={[branch, formatDirectory(path)].filter(Boolean).join(' · ')}
-      webPath={getItemWebPath(locator)}
+      webPath={getItemWebPath(reference)}
       actions={actions}
     >
       {isImage ? (
         <ScrollContent>
-          <BlobImage locator={locator} objectId={objectId} label={fileName} />
+          <BlobImage reference={reference} objectId={objectId} label={fileName} />
         </ScrollContent>
       ) : (
         <QueryView
@@ -53,7 +53,7 @@ export function FileScreen({ route }: ScreenProps<'RepositoryFile'>) {
           data={content}
           skeleton={isMarkdownPath(path) ? undefined : <SourceSkeleton />}
         >
-          {loadedContent => <FileContentView locator={locator} content={loadedContent} />}
+          {loadedContent => <FileContentView reference={reference} content={loadedContent} />}
         </QueryView>
       )}
     </ShareableScreen>

@@ -38,12 +38,12 @@ export function RepositoryScreen({ route, navigation }: ScreenProps<'Repository'
     );
   }
 
-  const branchLocator = { project, repository, branch };
-  const pathLocator = { ...branchLocator, path };
+  const branchReference = { project, repository, branch };
+  const pathReference = { ...branchReference, path };
   return (
     <ShareableScreen {...screenProps}>
       <BranchBar
-        locator={branchLocator}
+        reference={branchReference}
         isDefaultBranch={branch === defaultBranch}
         onBranchChange={selectedBranch => navigation.setParams({ branch: selectedBranch })}
       />
@@ -52,9 +52,9 @@ export function RepositoryScreen({ route, navigation }: ScreenProps<'Repository'
         value={tabName}
         onChange={setTabName}
       />
-      {tabName === 'files' && path !== ROOT_PATH && <Breadcrumb locator={pathLocator} />}
-      {tabName === 'files' && <DirectoryList key={`${branch}:${path}`} locator={pathLocator} />}
-      {tabName === 'commits' && <CommitList key={branch} locator={branchLocator} />}
+      {tabName === 'files' && path !== ROOT_PATH && <Breadcrumb reference={pathReference} />}
+      {tabName === 'files' && <DirectoryList key={`${branch}:${path}`} reference={pathReference} />}
+      {tabName === 'commits' && <CommitList key={branch} reference={branchReference} />}
     </ShareableScreen>
   );
 }

@@ -23,7 +23,7 @@ interface CompleteButtonProps {
 export function CompleteButton({ review, pullRequest, ...buttonProps }: CompleteButtonProps) {
   const { t } = useTranslation('pullRequests');
   const sheet = useDisclosure();
-  const updatePullRequest = usePullRequestUpdate(review.key);
+  const updatePullRequest = usePullRequestUpdate(review.reference);
   const { reviewedCommitId, detailQuery, isMerging, trackCompletion } = review;
 
   async function handleFailure(error: unknown) {

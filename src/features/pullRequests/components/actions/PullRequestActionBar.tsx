@@ -20,7 +20,7 @@ interface PullRequestActionBarProps {
 export function PullRequestActionBar({ review, pullRequest }: PullRequestActionBarProps) {
   const { t } = useTranslation('pullRequests');
   const userId = useCurrentUser()?.id;
-  const updatePullRequest = usePullRequestUpdate(review.key);
+  const updatePullRequest = usePullRequestUpdate(review.reference);
   const vote = findReviewer(pullRequest, userId)?.vote ?? VOTES.none;
   const isVoteDue = pullRequest.createdBy.id !== userId && vote <= VOTES.none;
 
@@ -52,7 +52,7 @@ export function PullRequestActionBar({ review, pullRequest }: PullRequestActionB
   return (
     <ActionBar>
       <VoteButton
-        pullRequestKey={review.key}
+        pullRequestReference={review.reference}
         pullRequest={pullRequest}
         variant={isVoteDue ? 'primary' : 'secondary'}
         style={styles.button}

@@ -36,7 +36,7 @@ export function PullRequestMenu({ review, pullRequest, isOpen, onClose }: PullRe
   const user = useCurrentUser();
   const autoCompleteSheet = useDisclosure();
   const abandonSheet = useDisclosure();
-  const updatePullRequest = usePullRequestUpdate(review.key);
+  const updatePullRequest = usePullRequestUpdate(review.reference);
   const { runAction: cancelAutoComplete } = useAsyncAction(
     () => updatePullRequest(CANCEL_AUTO_COMPLETE),
     showErrorToast,

@@ -11,24 +11,25 @@ import {
   VOTE_NAMES,
   VOTES,
   type PullRequest,
-  type PullRequestKey,
+  type PullRequestReference,
   type VoteName,
 } from '../../model/pullRequest';
 import { VOTE_ICONS } from '../appearance';
 
 interface VoteButtonProps {
-  pullRequestKey: PullRequestKey;
+  pullRequestReference: PullRequestReference;
   pullRequest: PullRequest;
   variant: 'primary' | 'secondary';
   style: StyleProp<ViewStyle>;
 }
 
-export function VoteButton({ pullRequestKey, pullRequest, ...buttonProps }: VoteButtonProps) {
+export function VoteButton({ pullRequestReference, pullRequest, ...buttonProps }: VoteButtonProps) {
   const { t } = useTranslation('pullRequests');
   const sheet = useDisclosure();
   const [saveReviewer] = useSavePullRequestReviewerMutation();
   const { runAction: castVote, isPending } = useAsyncAction(
-    (name: VoteName) => saveReviewer({ key: pullRequestKey, vote: VOTES[name] }).unwrap(),
+    (name: VoteName) =>
+      saveReviewer({ reference: pullRequestReference, vote: VOTES[name] }).unwrap(),
     showErrorToast,
   );
   const vote = findReviewer(pullRequest, useCurrentUser()?.id)?.vote;

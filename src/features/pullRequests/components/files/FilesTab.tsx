@@ -21,17 +21,21 @@ interface FilesTabProps {
 export function FilesTab({ review, isSinceVote, onToggleSinceVote }: FilesTabProps) {
   const { t } = useTranslation('pullRequests');
   const navigation = useStackNavigation();
-  const { key, comparisonSinceVote } = review;
+  const { reference, comparisonSinceVote } = review;
   const comparison = (isSinceVote && comparisonSinceVote) || review.comparison;
-  const { changesQuery, trackedThreadsQuery } = useComparison(key, comparison);
-  const { isViewed } = useViewedFiles(key.pullRequestId);
+  const { changesQuery, trackedThreadsQuery } = useComparison(reference, comparison);
+  const { isViewed } = useViewedFiles(reference.pullRequestId);
   const changes = changesQuery.currentData;
   const threads = getCommentThreads(trackedThreadsQuery.currentData);
   const threadsByPath = groupBy(threads, thread => thread.filePath);
 
   function openFile(fileIndex: number) {
     if (comparison) {
-      navigation.navigate('PullRequestDiff', { pullRequestKey: key, comparison, fileIndex });
+      navigation.navigate('PullRequestDiff', {
+        pullRequestReference: reference,
+        comparison,
+        fileIndex,
+      });
     }
   }
 
@@ -69,7 +73,7 @@ export function FilesTab({ review, isSinceVote, onToggleSinceVote }: FilesTabPro
         }}
         renderItem={({ item, index }) => (
           <ChangedFileRow
-            pullRequestId={key.pullRequestId}
+            pullRequestId={reference.pullRequestId}
             change={item}
             threads={threadsByPath.get(item.path)}
             onPress={() => openFile(index)}

@@ -47,7 +47,7 @@ export function OverviewTab(props: OverviewTabProps) {
           )}
         </Panel>
       </Section>
-      <ReviewersSection pullRequestKey={review.key} pullRequest={pullRequest} />
+      <ReviewersSection pullRequestReference={review.reference} pullRequest={pullRequest} />
       <WorkItemsSection query={review.workItemsQuery} />
     </ScrollContent>
   );

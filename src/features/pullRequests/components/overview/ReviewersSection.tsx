@@ -8,14 +8,14 @@ import {
   getVoteName,
   sortReviewers,
   type PullRequest,
-  type PullRequestKey,
+  type PullRequestReference,
   type Reviewer,
 } from '../../model/pullRequest';
 import { AddReviewerRow } from '../AddReviewerRow';
 import { ReviewerAvatar } from '../ReviewerAvatar';
 
 interface ReviewersSectionProps {
-  pullRequestKey: PullRequestKey;
+  pullRequestReference: PullRequestReference;
   pullRequest: PullRequest;
 }
 
@@ -39,11 +39,12 @@ function ReviewerRow({ reviewer }: { reviewer: Reviewer }) {
   );
 }
 
-export function ReviewersSection({ pullRequestKey, pullRequest }: ReviewersSectionProps) {
+export function ReviewersSection({ pullRequestReference, pullRequest }: ReviewersSectionProps) {
   const { t } = useTranslation('pullRequests');
   const [saveReviewer] = useSavePullRequestReviewerMutation();
   const { runAction: addReviewer, isPending } = useAsyncAction(
-    ({ id }: Identity) => saveReviewer({ key: pullRequestKey, reviewerId: id }).unwrap(),
+    ({ id }: Identity) =>
+      saveReviewer({ reference: pullRequestReference, reviewerId: id }).unwrap(),
     showErrorToast,
   );
   const { reviewers, status, projectName } = pullRequest;

@@ -1,15 +1,21 @@
 import { CommentComposer } from '../../../people';
 import { useCreatePullRequestThreadMutation } from '../../api/threadsApi';
-import type { PullRequestKey } from '../../model/pullRequest';
+import type { PullRequestReference } from '../../model/pullRequest';
 
-export function DiscussionComposer({ pullRequestKey: key }: { pullRequestKey: PullRequestKey }) {
+export function DiscussionComposer({
+  pullRequestReference: reference,
+}: {
+  pullRequestReference: PullRequestReference;
+}) {
   const [createThread] = useCreatePullRequestThreadMutation();
 
   return (
     <CommentComposer
-      project={key.project}
-      draftKey={`pullRequests/${key.pullRequestId}/comment`}
-      onSubmit={(content, attemptTimes) => createThread({ key, content, attemptTimes }).unwrap()}
+      project={reference.project}
+      draftKey={`pullRequests/${reference.pullRequestId}/comment`}
+      onSubmit={(content, attemptTimes) =>
+        createThread({ reference, content, attemptTimes }).unwrap()
+      }
     />
   );
 }

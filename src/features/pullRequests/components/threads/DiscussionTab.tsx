@@ -59,7 +59,7 @@ interface DiscussionTabProps {
 /** Lists threads and system events, newest first. */
 export function DiscussionTab({ review, filter, onFilterChange }: DiscussionTabProps) {
   const { t } = useTranslation('pullRequests');
-  const controls = useThreadControls(review.key);
+  const controls = useThreadControls(review.reference);
   const refreshControl = useRefreshControl(review.refetchAll);
   const allThreads = review.threadsQuery.currentData;
   const emptyText =

@@ -5,17 +5,21 @@ import { Text } from '../../../../shared/ui';
 import { CommentSheet } from '../../../people';
 import type { ThreadAnchor } from '../../api/threadRequests';
 import { useCreatePullRequestThreadMutation } from '../../api/threadsApi';
-import type { PullRequestKey } from '../../model/pullRequest';
+import type { PullRequestReference } from '../../model/pullRequest';
 
 const MAX_QUOTE_LENGTH = 300;
 
 interface LineCommentSheetProps {
-  pullRequestKey: PullRequestKey;
+  pullRequestReference: PullRequestReference;
   anchor: ThreadAnchor;
   onClose: () => void;
 }
 
-export function LineCommentSheet({ pullRequestKey: key, anchor, onClose }: LineCommentSheetProps) {
+export function LineCommentSheet({
+  pullRequestReference: reference,
+  anchor,
+  onClose,
+}: LineCommentSheetProps) {
   const { t } = useTranslation('pullRequests');
   const styles = useStyles();
   const [createThread] = useCreatePullRequestThreadMutation();
@@ -25,10 +29,10 @@ export function LineCommentSheet({ pullRequestKey: key, anchor, onClose }: LineC
   return (
     <CommentSheet
       title={t(`threads.commentOnLine.${side}`, { line })}
-      project={key.project}
-      draftKey={`pullRequests/${key.pullRequestId}/line/${side}/${line}${anchor.filePath}`}
+      project={reference.project}
+      draftKey={`pullRequests/${reference.pullRequestId}/line/${side}/${line}${anchor.filePath}`}
       onSubmit={(content, attemptTimes) =>
-        createThread({ key, content, anchor, attemptTimes }).unwrap()
+        createThread({ reference, content, anchor, attemptTimes }).unwrap()
       }
       onClose={onClose}
     >

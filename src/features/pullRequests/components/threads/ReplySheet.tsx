@@ -7,7 +7,7 @@ import type { ThreadControls } from '../../hooks/useThreadControls';
 export function ReplySheet({ controls }: { controls: ThreadControls }) {
   const { t } = useTranslation('pullRequests');
   const [saveComment] = useSavePullRequestCommentMutation();
-  const { pullRequestKey: key, replyThread: thread, setReplyThread } = controls;
+  const { pullRequestReference: reference, replyThread: thread, setReplyThread } = controls;
 
   if (!thread) {
     return null;
@@ -15,10 +15,10 @@ export function ReplySheet({ controls }: { controls: ThreadControls }) {
   return (
     <CommentSheet
       title={t('threads.replyTo', { name: thread.comments.at(-1)?.author.displayName })}
-      project={key.project}
-      draftKey={`pullRequests/${key.pullRequestId}/reply/${thread.id}`}
+      project={reference.project}
+      draftKey={`pullRequests/${reference.pullRequestId}/reply/${thread.id}`}
       onSubmit={(content, attemptTimes) =>
-        saveComment({ key, threadId: thread.id, content, attemptTimes }).unwrap()
+        saveComment({ reference, threadId: thread.id, content, attemptTimes }).unwrap()
       }
       onClose={() => setReplyThread(undefined)}
     />

@@ -59,7 +59,11 @@ function ThreadActions({ thread, controls }: ThreadProps) {
           icon={isResolved(thread) ? reopenIcon : resolvedIcon}
           variant="text"
           onPress={() =>
-            setStatus({ key: controls.pullRequestKey, threadId: thread.id, status }).unwrap()
+            setStatus({
+              reference: controls.pullRequestReference,
+              threadId: thread.id,
+              status,
+            }).unwrap()
           }
         />
       )}
@@ -78,12 +82,12 @@ export function ThreadCard({ thread, controls, header }: ThreadProps & { header?
         thread.comments.map(comment => (
           <ThreadCommentRow
             key={comment.id}
-            pullRequestKey={controls.pullRequestKey}
+            pullRequestReference={controls.pullRequestReference}
             threadId={thread.id}
             comment={comment}
           />
         ))}
-      {/* The key resets a pending button when the list recycles the card for another thread. */}
+      {/* The reference resets a pending button when the list recycles the card for another thread. */}
       {!isCollapsed && <ThreadActions key={thread.id} thread={thread} controls={controls} />}
     </RowGroup>
   );

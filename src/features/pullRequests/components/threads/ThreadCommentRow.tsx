@@ -5,22 +5,26 @@ import {
   useDeletePullRequestCommentMutation,
   useSavePullRequestCommentMutation,
 } from '../../api/threadsApi';
-import type { PullRequestKey } from '../../model/pullRequest';
+import type { PullRequestReference } from '../../model/pullRequest';
 import type { ThreadComment } from '../../model/thread';
 
 interface ThreadCommentRowProps {
-  pullRequestKey: PullRequestKey;
+  pullRequestReference: PullRequestReference;
   threadId: number;
   comment: ThreadComment;
 }
 
-export function ThreadCommentRow({ pullRequestKey, threadId, comment }: ThreadCommentRowProps) {
+export function ThreadCommentRow({
+  pullRequestReference,
+  threadId,
+  comment,
+}: ThreadCommentRowProps) {
   const { t } = useTranslation('pullRequests');
   const [saveComment] = useSavePullRequestCommentMutation();
   const [deleteComment] = useDeletePullRequestCommentMutation();
-  const { project, pullRequestId } = pullRequestKey;
+  const { project, pullRequestId } = pullRequestReference;
   const { id: commentId, author, content, publishedDate, isEdited, isDeleted } = comment;
-  const commentKey = { key: pullRequestKey, threadId, commentId };
+  const commentReference = { reference: pullRequestReference, threadId, commentId };
 
   if (isDeleted) {
     return (
@@ -38,8 +42,8 @@ export function ThreadCommentRow({ pullRequestKey, threadId, comment }: ThreadCo
         project,
         draftKey: `pullRequests/${pullRequestId}/edit/${threadId}/${commentId}`,
         getMarkdown: () => content,
-        onEdit: markdown => saveComment({ ...commentKey, content: markdown }).unwrap(),
-        onDelete: () => deleteComment(commentKey).unwrap(),
+        onEdit: markdown => saveComment({ ...commentReference, content: markdown }).unwrap(),
+        onDelete: () => deleteComment(commentReference).unwrap(),
       }}
     >
       <Markdown project={project} content={content} />

@@ -20,7 +20,7 @@ interface ThreadLocationProps {
 export function ThreadLocation({ review, threadId, filePath, hasExcerpt }: ThreadLocationProps) {
   const { t } = useTranslation('pullRequests');
   const navigation = useStackNavigation();
-  const { key: pullRequestKey, comparison, changesQuery, trackedThreadsQuery } = review;
+  const { reference: pullRequestReference, comparison, changesQuery, trackedThreadsQuery } = review;
   const trackedThread = getCommentThreads(trackedThreadsQuery.currentData).find(
     ({ id }) => id === threadId,
   );
@@ -28,7 +28,8 @@ export function ThreadLocation({ review, threadId, filePath, hasExcerpt }: Threa
   const changes = changesQuery.currentData ?? [];
   const fileIndex = changes.findIndex(({ path }) => path === trackedThread?.filePath);
   const change = changes[fileIndex];
-  const diffParams = change && comparison && { pullRequestKey, comparison, fileIndex, position };
+  const diffParams = change &&
+    comparison && { pullRequestReference, comparison, fileIndex, position };
 
   return (
     <>
@@ -51,8 +52,8 @@ export function ThreadLocation({ review, threadId, filePath, hasExcerpt }: Threa
       />
       {hasExcerpt && change && position && (
         <DiffExcerpt
-          project={pullRequestKey.project}
-          repository={pullRequestKey.repository}
+          project={pullRequestReference.project}
+          repository={pullRequestReference.repository}
           change={change}
           position={position}
         />

@@ -5,7 +5,7 @@ import { EmptyState, QueryView } from '../../../../shared/ui';
 import { useChangeContentQuery } from '../../hooks/useChangeContentQuery';
 import { getShortCommitId } from '../../model/commit';
 import { hasLineDiff, type FileChange } from '../../model/fileChange';
-import type { RepositoryLocator } from '../../model/repository';
+import type { RepositoryReference } from '../../model/repository';
 import { BinaryDiff } from './BinaryDiff';
 import { DiffSummary } from './DiffSummary';
 import { ImageDiff } from './ImageDiff';
@@ -14,7 +14,7 @@ import type { ReviewProps } from './reviewProps';
 import { TextDiff } from './TextDiff';
 
 interface DiffBodyProps {
-  locator: RepositoryLocator;
+  reference: RepositoryReference;
   change: FileChange;
   review: ReviewProps;
 }
@@ -35,8 +35,8 @@ function SubmoduleDiff({ change }: { change: FileChange }) {
 }
 
 /** Loads one changed file, and selects the view for its kind of content. */
-export function DiffBody({ locator, change, review }: DiffBodyProps) {
-  const contentQuery = useChangeContentQuery(locator, change);
+export function DiffBody({ reference, change, review }: DiffBodyProps) {
+  const contentQuery = useChangeContentQuery(reference, change);
 
   if (!hasLineDiff(change)) {
     return (
@@ -44,7 +44,7 @@ export function DiffBody({ locator, change, review }: DiffBodyProps) {
         {change.isSubmodule ? (
           <SubmoduleDiff change={change} />
         ) : (
-          <ImageDiff locator={locator} change={change} />
+          <ImageDiff reference={reference} change={change} />
         )}
       </NonTextDiffLayout>
     );

@@ -6,7 +6,7 @@ import { useFileDiff } from '../../hooks/useFileDiff';
 import { buildDiffRows } from '../../model/diff/buildDiffRows';
 import { findRowIndex, isLineRow, type DiffPosition } from '../../model/diff/diffRow';
 import type { FileChange } from '../../model/fileChange';
-import type { RepositoryLocator } from '../../model/repository';
+import type { RepositoryReference } from '../../model/repository';
 import { DiffLine } from './DiffLine';
 
 const EXCERPT_LINE_COUNT = 4;
@@ -37,7 +37,7 @@ function ExcerptLines({ path, oldText, newText, position }: ExcerptLinesProps) {
   );
 }
 
-interface DiffExcerptProps extends RepositoryLocator {
+interface DiffExcerptProps extends RepositoryReference {
   change: FileChange;
   position: DiffPosition;
 }

@@ -7,13 +7,13 @@ import { IconButton, Screen } from '../../../../shared/ui';
 import { useChangeContentQuery } from '../../hooks/useChangeContentQuery';
 import { hasLineDiff, type FileChange } from '../../model/fileChange';
 import { formatDirectory, getFileName } from '../../model/paths';
-import type { RepositoryLocator } from '../../model/repository';
+import type { RepositoryReference } from '../../model/repository';
 import { DiffBody } from './DiffBody';
 import { DiffNavigationBar } from './DiffNavigationBar';
 import { DiffOptionsSheet } from './DiffOptionsSheet';
 import type { ReviewProps } from './reviewProps';
 
-interface DiffScreenProps extends RepositoryLocator, ReviewProps {
+interface DiffScreenProps extends RepositoryReference, ReviewProps {
   changes: readonly FileChange[];
   /** The index in `changes` of the file to show. */
   index: number;
@@ -37,13 +37,13 @@ export function DiffScreen({
 }: DiffScreenProps) {
   const { t } = useTranslation('repos');
   const optionsSheet = useDisclosure();
-  const locator = { project, repository };
+  const reference = { project, repository };
   const change = changes[index];
 
   // The next file loads after this one, so that they do not compete for a slow connection.
-  const { currentData } = useChangeContentQuery(locator, change);
+  const { currentData } = useChangeContentQuery(reference, change);
   const isLoaded = change && (currentData !== undefined || !hasLineDiff(change));
-  useChangeContentQuery(locator, isLoaded ? changes[index + 1] : undefined);
+  useChangeContentQuery(reference, isLoaded ? changes[index + 1] : undefined);
 
   return (
     <Screen
@@ -66,7 +66,7 @@ export function DiffScreen({
       {change ? (
         <DiffBody
           key={[change.path, change.oldObjectId, change.newObjectId].join()}
-          locator={locator}
+          reference={reference}
           change={change}
           review={review}
         />

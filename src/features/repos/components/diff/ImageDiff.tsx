@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, Section } from '../../../../shared/ui';
 import type { FileChange } from '../../model/fileChange';
-import type { RepositoryLocator } from '../../model/repository';
+import type { RepositoryReference } from '../../model/repository';
 import { BlobImage } from '../BlobImage';
 
 interface ImageDiffProps {
-  locator: RepositoryLocator;
+  reference: RepositoryReference;
   change: FileChange;
 }
 
-export function ImageDiff({ locator, change }: ImageDiffProps) {
+export function ImageDiff({ reference, change }: ImageDiffProps) {
   const { t } = useTranslation('repos');
   const { oldObjectId, newObjectId } = change;
   const hasTwoVersions = oldObjectId && newObjectId && oldObjectId !== newObjectId;
@@ -26,7 +26,7 @@ export function ImageDiff({ locator, change }: ImageDiffProps) {
       {versions.map(({ title, objectId }) =>
         objectId ? (
           <Section key={title} title={title}>
-            <BlobImage locator={locator} objectId={objectId} label={title} />
+            <BlobImage reference={reference} objectId={objectId} label={title} />
           </Section>
         ) : null,
       )}
