@@ -137,6 +137,10 @@ export const MUTATION_ARGUMENTS = {
   editWorkItemComment: { ...STORY, commentId: 3, markdown: 'Merged' },
   deleteWorkItemComment: { ...STORY, commentId: 3 },
   addWorkItemLink: { ...TASK, linkType: 'related', targetId: 138 },
+  async removeWorkItemRelation(readData) {
+    const { relations } = await readData('getWorkItem', STORY);
+    return { ...STORY, relation: relations[0] };
+  },
   attachFile(_readData, { services }) {
     const uri = services.fileSystem.addFile(
       'picked/photo.jpg',

@@ -28,6 +28,18 @@ test('lists a review that is assigned only to my team in another project', async
   );
 });
 
+test('lists the approvals of all projects newest first', async () => {
+  await openInbox();
+
+  const titles = await screen.findAllByText(/^(Deploy \w+|Catalog feed)$/);
+
+  expect(titles.map(({ props }) => props.children)).toEqual([
+    'Deploy storefront',
+    'Deploy payments',
+    'Catalog feed',
+  ]);
+});
+
 test('lists my failed run only when no later run has fixed it', async () => {
   await openInbox([{ pathPattern: '/approvals|/pullrequests', body: NO_ITEMS }]);
 

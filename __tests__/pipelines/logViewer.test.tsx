@@ -51,6 +51,20 @@ test('"Jump to error" steps on to the next error and opens its group', async () 
   expect(log.getByText('Second')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Copy log', 'copiedTexts'],
+  ['Share log', 'sharedTexts'],
+])('"%s" passes on the text without its color codes', async (label, outputName) => {
+  const { device } = await openTaskLog(['\u001b[31mFailed\u001b[0m twice']);
+
+  await pressButton('More actions');
+  await pressButton(label);
+
+  await waitFor(() =>
+    expect(device[outputName]).toEqual([expect.stringContaining('Failed twice')]),
+  );
+});
+
 test('expands a group when its header is pressed', async () => {
   const { log } = await openTaskLog(['##[group]Details', 'Inside', '##[endgroup]']);
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { dismissScreen, pressButton, pressControl } from '../support/app';
-import { openPullRequest, PULL_REQUEST_IDS } from '../support/pullRequests';
+import { completePullRequest, openPullRequest, PULL_REQUEST_IDS } from '../support/pullRequests';
+import { launchOnRepos, openRepository } from '../support/repos';
 import { addComment } from '../support/workItemDetail';
 import { GIFT_CARD_STORY, openWorkTab } from '../support/workItems';
 
@@ -36,6 +37,23 @@ test('a merge shows the work items that it completed', async () => {
   await pressButton('Complete merge');
 
   expect(await screen.findByHintText(/^User Story 103, Closed/)).toBeOnTheScreen();
+});
+
+test("a merge shows in the target branch's commits", async () => {
+  await launchOnRepos();
+  await openRepository();
+  await pressControl('tab', 'Commits');
+  dismissScreen(await screen.findByTestId('commit-list'));
+  await pressControl('tab', 'Pull Requests');
+  await pressButton('Add facets to search results');
+
+  await completePullRequest();
+  dismissScreen(await screen.findByText('Completed'));
+  await pressControl('tab', 'Repos');
+  await openRepository();
+  await pressControl('tab', 'Commits');
+
+  expect(await screen.findByText(/^Merged PR 43/)).toBeOnTheScreen();
 });
 
 test('returning to a tab reloads a list that is over 30 seconds old', async () => {

@@ -37,6 +37,7 @@ test.each([
 test.each([
   ['a link', '<a href="https://dev.azure.com/northwind/_workitems/edit/7">the story</a>'],
   ['an image', `<img src="${IMAGE_URL}" alt="Cart">`],
+  ["an image's size", `<img src="${IMAGE_URL}" alt="Cart" width="320" style="height:90px">`],
   ['a mention', MENTION_HTML],
   ['a work item mention', '<a href="/_workitems/edit/7" data-vss-mention="version:1.0">#7</a>'],
   ['bold text after code', 'Set <code>total</code> and <strong>save</strong> it'],
@@ -52,6 +53,12 @@ test.each([
   ['a table with merged cells', '<table><tbody><tr><td colspan="2">*A*</td></tr></tbody></table>'],
 ])('keeps %s when HTML is edited and saved', (_name, html) => {
   expect(convertBothWays(`<div>Before</div><div>${html}</div><div>After</div>`)).toContain(html);
+});
+
+test('saves the images of a stored draft that has no image sizes', () => {
+  const draft = { text: '![Cart][image-1]', mentions: [], imageUrls: { 'image-1': IMAGE_URL } };
+
+  expect(serializeRichText(draft, 'html')).toBe(`<p><img src="${IMAGE_URL}" alt="Cart"></p>`);
 });
 
 test('saves an edited Markdown field as Markdown, with its mentions', () => {

@@ -29,14 +29,20 @@ function chooseFile(source: AttachmentSource): Promise<File | undefined> {
   });
 }
 
-/** The fake services, with the browser's own facilities where it has them. */
-export function createBrowserServices(serverUrl: string, launchUrl: string | null): Services {
+/**
+ * The fake services, with the browser's own facilities where it has them. Of `options`, `link` is
+ * the link that launched the app, `denyAccess` refuses the camera and the photos, and `noClientId`
+ * stands for a build without an Entra registration.
+ */
+export function createBrowserServices(serverUrl: string, options: URLSearchParams): Services {
   const services = createFakeServices(serverUrl);
+  services.device.permissionStatus = options.has('denyAccess') ? 'denied' : 'granted';
   window.addEventListener('online', () => services.networkMonitor.emitValue(true));
   window.addEventListener('offline', () => services.networkMonitor.emitValue(false));
 
   return {
     ...services,
+    oauthClient: { ...services.oauthClient, isConfigured: !options.has('noClientId') },
     keyValueStorage: createFakeKeyValueStorage(createLocalStorageMap('storage:')),
     secureStorage: createFakeSecureStorage(createLocalStorageMap('keychain:')),
     attachmentPicker: {
@@ -58,7 +64,7 @@ export function createBrowserServices(serverUrl: string, launchUrl: string | nul
     },
     urlHandler: {
       ...services.urlHandler,
-      getLaunchUrl: async () => launchUrl,
+      getLaunchUrl: async () => options.get('link'),
       async openUrl(url) {
         window.open(url, '_blank', 'noopener');
       },

@@ -13,6 +13,12 @@ test('welcome', async ({ page, server }) => {
   await captureState(page, 'accounts/welcome-offline');
 });
 
+test('welcome without an Entra registration', async ({ page }) => {
+  await page.goto(`${page.url()}&noClientId`);
+  await clickButton(page, 'Sign in with account');
+  await captureState(page, 'accounts/welcome-no-registration');
+});
+
 test('token form', async ({ page, server }) => {
   await clickButton(page, 'Use personal access token');
   await captureContent(page, 'accounts/token-content');

@@ -105,6 +105,22 @@ test('attachments', async ({ page, server }) => {
   await captureState(page, 'workItemDetail/upload-error');
 });
 
+test('denied camera access', async ({ page }) => {
+  await page.goto(`${page.url()}&denyAccess`);
+  await openWorkItem(page, TASK_ID);
+  await clickButton(page, 'Add attachment');
+  await clickButton(page, 'Camera');
+  await captureSheet(page, "Pipit can't use the camera", 'accessDenied-content');
+});
+
+test('removal', async ({ page }) => {
+  await openWorkItem(page, BUG_ID);
+  await clickButton(page, 'Remove a link');
+  await captureSheet(page, 'Remove a link', 'removal-content');
+  await clickButton(page, 'Related #101');
+  await captureSheet(page, 'Remove “Related #101”?', 'removalConfirmation-content');
+});
+
 test('pickers', async ({ page }) => {
   await openWorkItem(page, TASK_ID);
   await clickButton(page, 'Assignee: Maya Okafor');
@@ -116,7 +132,7 @@ test('pickers', async ({ page }) => {
   await captureSheet(page, 'Link a related item', 'linkTarget-content');
 });
 
-test('menus and history', async ({ page }) => {
+test('menus and history', async ({ page, server }) => {
   await openWorkItem(page, STORY_ID);
   await clickButton(page, 'Comment actions');
   await clickButton(page, 'Edit comment');
@@ -128,7 +144,13 @@ test('menus and history', async ({ page }) => {
   await captureSheet(page, 'Delete User Story 101?', 'delete-content');
   await closeSheet(page);
   await clickButton(page, 'More actions');
+  const releaseRequests = server.holdRequests({ pathPattern: '/updates', status: 500 });
   await clickButton(page, 'History');
+  await captureState(page, 'workItemDetail/history-loading');
+  releaseRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureState(page, 'workItemDetail/history-error');
+  await clickButton(page, 'Retry');
   await page.getByText('Created this item').waitFor();
   await captureContent(page, 'workItemDetail/history-content');
 });

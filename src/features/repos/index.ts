@@ -5,6 +5,7 @@ export {
   type CommitResponse,
 } from './api/commitMappers';
 export { useListRepositoriesQuery } from './api/repositoriesApi';
+export { BRANCH_LIST_TAG } from './api/tags';
 export { BranchSheet } from './components/BranchSheet';
 export { CommitRow } from './components/CommitRow';
 export { DiffExcerpt } from './components/diff/DiffExcerpt';

@@ -112,7 +112,7 @@ export const pipelines = {
     title: 'Review approval',
     rowLabel: 'Approval for {{pipelineName}}',
     needed: '{{name}} needs approval',
-    waitingFor: 'Waiting for {{names}}',
+    waitingFor: 'Approvers: {{names}}',
     review: 'Approve or reject',
     instructions: 'Instructions',
     comment: 'Comment',

@@ -2,6 +2,7 @@ export const repos = {
   list: {
     search: 'Search repositories',
     empty: 'This project has no repositories.',
+    emptyDescription: 'Git repositories that you create in Azure DevOps show up here.',
     noMatches: 'No repositories match this search.',
     emptyBadge: 'Empty',
     emptyCaption: 'No commits yet',
@@ -56,6 +57,8 @@ export const repos = {
     options: 'Diff options',
     hideWhitespace: 'Hide whitespace changes',
     whitespaceHidden: 'Whitespace hidden',
+    addedShort: '+{{lineCount, number}}',
+    deletedShort: '−{{lineCount, number}}',
     renamedFrom: 'from {{path}}',
     addedCount_one: '1 line added',
     addedCount_other: '{{count}} lines added',

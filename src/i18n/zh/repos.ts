@@ -4,6 +4,7 @@ export const repos: Translation<'repos'> = {
   list: {
     search: '搜索存储库',
     empty: '此项目没有存储库。',
+    emptyDescription: '你在 Azure DevOps 中创建的 Git 存储库会显示在这里。',
     noMatches: '没有匹配的存储库。',
     emptyBadge: '空',
     emptyCaption: '还没有提交',
@@ -56,6 +57,8 @@ export const repos: Translation<'repos'> = {
     options: '差异选项',
     hideWhitespace: '隐藏空白更改',
     whitespaceHidden: '已隐藏空白更改',
+    addedShort: '+{{lineCount, number}}',
+    deletedShort: '−{{lineCount, number}}',
     renamedFrom: '原为 {{path}}',
     addedCount_other: '添加了 {{count}} 行',
     deletedCount_other: '删除了 {{count}} 行',

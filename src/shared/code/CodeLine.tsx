@@ -49,7 +49,8 @@ export function CodeLine(props: CodeLineProps) {
     .map(lineNumber => String(lineNumber ?? '').padStart(gutterDigitCount))
     .concat(marker ?? [])
     .join(' ');
-  const gutterWidth = gutterText.length * characterWidth + 2 * spacing.sm;
+  const gutterWidth =
+    gutterText.length * characterWidth + spacing.sm + (marker ? spacing.sm : spacing.md);
   const markColumnCount = omittedCount > 0 ? TRUNCATION_MARK_COLUMN_COUNT : 0;
   const textWidth = (columnCount + markColumnCount) * characterWidth + spacing.lg;
 

@@ -20,6 +20,7 @@ interface ConfirmSheetProps<Result> extends SheetProps {
   isDestructive?: boolean;
   /** Set for an action that does not call the service, and so works offline. */
   isLocal?: boolean;
+  /** Also hides the last attempt's error. `children` say why the action is unavailable. */
   disabled?: boolean;
   /** Extra fields above the buttons. */
   children?: ReactNode;
@@ -36,7 +37,6 @@ function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
   const [error, setError] = useState<unknown>();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const isMountedRef = useIsMountedRef();
-  const canRetry = isTransientError(error) && !props.disabled;
   const ConfirmButton = props.isLocal ? Button : MutationButton;
 
   async function confirmAction() {
@@ -59,8 +59,8 @@ function Confirmation<Result>(props: ConfirmSheetProps<Result>) {
     <SheetBody>
       {props.message ? <Text color="mutedText">{props.message}</Text> : null}
       {props.children}
-      {error !== undefined && (
-        <ErrorNotice error={error} onRetry={canRetry ? runAction : undefined} />
+      {error !== undefined && !props.disabled && (
+        <ErrorNotice error={error} onRetry={isTransientError(error) ? runAction : undefined} />
       )}
       <View style={styles.buttons}>
         <ConfirmButton

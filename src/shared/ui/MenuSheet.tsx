@@ -41,8 +41,8 @@ export function MenuSheet({ actions, ...sheetProps }: SheetProps & { actions: Me
   return (
     <Sheet {...sheetProps}>
       <SheetBody isFullWidth>
-        {actions.map(action => (
-          <MenuRow key={action.label} action={action} />
+        {actions.map((action, index) => (
+          <MenuRow key={index} action={action} />
         ))}
       </SheetBody>
     </Sheet>

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { defineStyles, radii, spacing } from '../theme';
 import { Divider } from './Divider';
+import { Panel } from './Panel';
 
 const PULSE_DURATION_MS = 800;
 const TITLE_WIDTHS = ['78%', '56%', '86%', '64%', '72%', '48%', '82%', '60%'] as const;
@@ -80,6 +81,25 @@ export function ListSkeleton({ rowCount, hasSecondCaption }: ListSkeletonProps) 
   );
 }
 
+function PanelLines({ lineCount }: { lineCount: number }) {
+  return (
+    <Panel>
+      {TITLE_WIDTHS.slice(0, lineCount).map(width => (
+        <SkeletonBlock key={width} width={width} height={14} />
+      ))}
+    </Panel>
+  );
+}
+
+/** Placeholders in the shape of a `Panel` of text. */
+export function PanelSkeleton({ lineCount }: { lineCount: number }) {
+  return (
+    <Skeleton>
+      <PanelLines lineCount={lineCount} />
+    </Skeleton>
+  );
+}
+
 /** Placeholders in the shape of a detail screen: a caption, a title, badges and two panels. */
 export function DetailSkeleton() {
   const styles = useStyles();
@@ -89,8 +109,8 @@ export function DetailSkeleton() {
       <SkeletonBlock width="30%" />
       <SkeletonBlock width="85%" height={22} />
       <SkeletonBlock width="55%" height={22} borderRadius={radii.full} />
-      <SkeletonBlock height={120} borderRadius={radii.md} />
-      <SkeletonBlock height={180} borderRadius={radii.md} />
+      <PanelLines lineCount={4} />
+      <PanelLines lineCount={6} />
     </Skeleton>
   );
 }

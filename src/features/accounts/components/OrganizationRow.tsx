@@ -1,7 +1,5 @@
-import selectedIcon from '@iconify-icons/material-symbols/radio-button-checked';
-import unselectedIcon from '@iconify-icons/material-symbols/radio-button-unchecked';
 import { useTranslation } from 'react-i18next';
-import { Icon, Initials, ListRow, Text } from '../../../shared/ui';
+import { Initials, RadioRow, Text } from '../../../shared/ui';
 import type { Organization } from '../model/account';
 
 interface OrganizationRowProps {
@@ -18,21 +16,13 @@ export function OrganizationRow(props: OrganizationRowProps) {
   const { t } = useTranslation('accounts');
 
   return (
-    <ListRow
-      role="radio"
+    <RadioRow
       aria-label={accessibilityLabel ?? name}
-      aria-checked={isSelected}
+      isChecked={isSelected}
       accessibilityHint={isTokenRejected ? t('signInAgain') : undefined}
       title={name}
       caption={isTokenRejected ? undefined : `dev.azure.com/${name}`}
       leading={<Initials id={name} name={name} shape="tile" />}
-      trailing={
-        <Icon
-          source={isSelected ? selectedIcon : unselectedIcon}
-          size={22}
-          color={isSelected ? 'primary' : 'mutedText'}
-        />
-      }
       onPress={onPress}
     >
       {isTokenRejected && (
@@ -40,6 +30,6 @@ export function OrganizationRow(props: OrganizationRowProps) {
           {t('signInAgain')}
         </Text>
       )}
-    </ListRow>
+    </RadioRow>
   );
 }

@@ -19,16 +19,15 @@ export function BoardsTab({ project }: ProjectTabProps) {
   return (
     <>
       <View style={isLandscape && styles.singleRow}>
-        <View style={isLandscape && styles.tabs}>
-          <Tabs
-            tabs={[
-              { value: 'board', label: t('board') },
-              { value: 'sprints', label: t('sprints') },
-            ]}
-            value={tab}
-            onChange={setTab}
-          />
-        </View>
+        <Tabs
+          tabs={[
+            { value: 'board', label: t('board') },
+            { value: 'sprints', label: t('sprints') },
+          ]}
+          value={tab}
+          style={isLandscape && styles.tabs}
+          onChange={setTab}
+        />
         <View style={isLandscape && styles.toolbar}>
           <Toolbar>
             <ChipRow>
@@ -45,7 +44,7 @@ export function BoardsTab({ project }: ProjectTabProps) {
 
 // In landscape, two bars would leave room for only one card.
 const useStyles = defineStyles(colors => ({
-  singleRow: { flexDirection: 'row', alignItems: 'flex-end', backgroundColor: colors.surface },
-  tabs: { flex: 1 },
+  singleRow: { flexDirection: 'row', backgroundColor: colors.surface },
+  tabs: { flexGrow: 1, flexBasis: 0 },
   toolbar: { flex: 2.5 },
 }));

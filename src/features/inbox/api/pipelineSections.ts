@@ -7,10 +7,14 @@ import {
   type OperationContext,
 } from '../../../shared/api';
 import { fetchRunPage, fetchWaitingApprovals, type Run } from '../../pipelines';
-import type { SectionContent } from '../model/inboxEntry';
+import { getEntryTime, type InboxEntry, type SectionContent } from '../model/inboxEntry';
 
 const FAILURE_WINDOW_DAYS = 7;
 const MAX_FAILED_RUNS_PER_PROJECT = 20;
+
+function compareNewestFirst(left: InboxEntry, right: InboxEntry): number {
+  return Date.parse(getEntryTime(right)) - Date.parse(getEntryTime(left));
+}
 
 /** Joins the projects' entries. It rejects only when every project fails, which keeps the cached ones. */
 async function fetchAcrossProjects(
@@ -29,7 +33,7 @@ async function fetchAcrossProjects(
   if (error && contents.length === 0) {
     throw new RequestError(error);
   }
-  return { entries: contents.flatMap(({ entries }) => entries), error };
+  return { entries: contents.flatMap(({ entries }) => entries).sort(compareNewestFirst), error };
 }
 
 export function fetchApprovalSection(

@@ -1,3 +1,5 @@
+import pullRequestIcon from '@iconify-icons/material-symbols/graph-1-outline-rounded';
+import approvalIcon from '@iconify-icons/material-symbols/verified-user-outline-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,12 +7,10 @@ import { useFormatters } from '../../../shared/hooks';
 import { useStackNavigation } from '../../../shared/navigation/routes';
 import { spacing, type Tone } from '../../../shared/theme';
 import { Badge, IconTile, ListRow, Text } from '../../../shared/ui';
-import pullRequestIcon from '@iconify-icons/material-symbols/graph-1-outline-rounded';
-import approvalIcon from '@iconify-icons/material-symbols/verified-user-outline-rounded';
 import { formatSourceBranch, getRunDetailParams, StatusTile, type Approval } from '../../pipelines';
 import { getDetailParams } from '../../pullRequests';
 import { WorkItemTypeIcon } from '../../workItems';
-import type { InboxEntry } from '../model/inboxEntry';
+import { getEntryTime, type InboxEntry } from '../model/inboxEntry';
 
 const REASON_TONES: Record<InboxEntry['reason'], Tone> = {
   approval: 'warning',
@@ -35,7 +35,6 @@ interface EntrySummary {
   icon: ReactNode;
   title: string;
   details: (string | undefined)[];
-  time: string;
 }
 
 function summarizeEntry({ kind, record, reason }: InboxEntry): EntrySummary {
@@ -45,28 +44,24 @@ function summarizeEntry({ kind, record, reason }: InboxEntry): EntrySummary {
         icon: <IconTile icon={approvalIcon} tone={REASON_TONES[reason]} />,
         title: record.pipelineName,
         details: [record.project, record.versionName, record.stageName],
-        time: record.createdOn,
       };
     case 'pullRequest':
       return {
         icon: <IconTile icon={pullRequestIcon} tone={REASON_TONES[reason]} />,
         title: record.title,
         details: [record.projectName, `!${record.id}`, record.createdBy.displayName],
-        time: record.createdDate,
       };
     case 'run':
       return {
         icon: <StatusTile status="failed" />,
         title: record.pipelineName,
         details: [record.project, formatSourceBranch(record.sourceBranch)],
-        time: record.finishTime ?? record.queueTime,
       };
     case 'workItem':
       return {
         icon: <WorkItemTypeIcon project={record.project} type={record.type} variant="tile" />,
         title: record.title,
         details: [record.project, `#${record.id}`, record.state],
-        time: record.changedDate,
       };
   }
 }
@@ -75,7 +70,7 @@ export function InboxEntryRow({ entry, onOpenApproval }: InboxEntryRowProps) {
   const { t } = useTranslation('inbox');
   const { formatRelativeTime } = useFormatters();
   const navigation = useStackNavigation();
-  const { icon, title, details, time } = summarizeEntry(entry);
+  const { icon, title, details } = summarizeEntry(entry);
   const teamName = entry.kind === 'pullRequest' ? entry.teamName : undefined;
   const reasonText = t(`reasons.${entry.reason}`, { teamName });
   const caption = details.filter(Boolean).join(' · ');
@@ -109,7 +104,7 @@ export function InboxEntryRow({ entry, onOpenApproval }: InboxEntryRowProps) {
       <View style={styles.reason}>
         <Badge label={reasonText} tone={REASON_TONES[entry.reason]} />
         <Text variant="caption" color="mutedText">
-          {formatRelativeTime(time)}
+          {formatRelativeTime(getEntryTime(entry))}
         </Text>
       </View>
     </ListRow>

@@ -31,3 +31,17 @@ export interface SectionContent {
   /** Set when some of the section's requests failed, so that `entries` may be incomplete. */
   error?: ApiError;
 }
+
+/** Returns the ISO 8601 time that the entry's row shows. */
+export function getEntryTime({ kind, record }: InboxEntry): string {
+  switch (kind) {
+    case 'approval':
+      return record.createdOn;
+    case 'pullRequest':
+      return record.createdDate;
+    case 'run':
+      return record.finishTime ?? record.queueTime;
+    case 'workItem':
+      return record.changedDate;
+  }
+}

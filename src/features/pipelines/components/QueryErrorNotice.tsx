@@ -19,14 +19,22 @@ export function QueryErrorNotice({ query, message, isFullWidth }: QueryErrorNoti
   }
   const errorText = getErrorText(query.error, t);
   // A token without an optional scope is a lasting choice, which Retry cannot change.
-  const { missingScope } = toApiError(query.error);
-
+  if (toApiError(query.error).missingScope) {
+    return (
+      <Notice
+        tone="neutral"
+        message={message}
+        description={errorText.reason}
+        isFullWidth={isFullWidth}
+      />
+    );
+  }
   return (
     <Notice
-      tone={missingScope ? 'neutral' : 'error'}
+      tone="error"
       message={errorText.message}
       description={[message, errorText.reason].filter(Boolean).join('\n')}
-      action={missingScope ? undefined : { label: t('retry'), onPress: query.refetch }}
+      action={{ label: t('retry'), onPress: query.refetch }}
       isFullWidth={isFullWidth}
     />
   );

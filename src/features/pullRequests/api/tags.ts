@@ -1,5 +1,6 @@
 import { baseApi } from '../../../shared/api';
 import { RUN_LIST_TAG } from '../../pipelines';
+import { BRANCH_LIST_TAG } from '../../repos';
 import type { PullRequestReference } from '../model/pullRequest';
 
 /** Provided by every list of pull requests, and invalidated by every write that changes a row. */
@@ -8,7 +9,7 @@ export const PULL_REQUEST_LIST_TAG = 'PullRequestList' as const;
 const DETAIL_TAG_TYPES = ['PullRequest', 'PullRequestThreads', 'PullRequestPolicies'] as const;
 
 export const taggedApi = baseApi.enhanceEndpoints({
-  addTagTypes: [PULL_REQUEST_LIST_TAG, RUN_LIST_TAG, ...DETAIL_TAG_TYPES],
+  addTagTypes: [PULL_REQUEST_LIST_TAG, RUN_LIST_TAG, BRANCH_LIST_TAG, ...DETAIL_TAG_TYPES],
 });
 
 export function getTag(

@@ -2,7 +2,7 @@ import addReviewerIcon from '@iconify-icons/material-symbols/person-add-outline-
 import { useTranslation } from 'react-i18next';
 import type { Identity } from '../../../shared/api';
 import { useDisclosure } from '../../../shared/hooks';
-import { MutationButton } from '../../../shared/ui';
+import { ActionRow } from '../../../shared/ui';
 import { IdentityPickerSheet } from '../../people';
 
 interface AddReviewerRowProps {
@@ -17,10 +17,9 @@ export function AddReviewerRow({ project, isPending, onSelect }: AddReviewerRowP
 
   return (
     <>
-      <MutationButton
+      <ActionRow
         label={t('actions.addReviewer')}
         icon={addReviewerIcon}
-        variant="text"
         isPending={isPending}
         onPress={sheet.open}
       />

@@ -95,7 +95,9 @@ export function DetailTabs({ review, pullRequest, tab, onTabChange }: DetailTabs
       {tab === 'discussion' && (
         <DiscussionTab review={review} filter={threadFilter} onFilterChange={setThreadFilter} />
       )}
-      {tab === 'commits' && <CommitsTab pullRequestReference={review.reference} />}
+      {tab === 'commits' && (
+        <CommitsTab pullRequestReference={review.reference} pullRequest={pullRequest} />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useApiDispatch, type QueryState } from '../../../shared/api';
 import { usePolling } from '../../../shared/hooks';
 import { showToast } from '../../../shared/ui';
 import { RUN_LIST_TAG } from '../../pipelines';
+import { BRANCH_LIST_TAG } from '../../repos';
 import { WORK_ITEM_LIST_TAG, workItemsApi } from '../../workItems';
 import { getTag, PULL_REQUEST_LIST_TAG, taggedApi } from '../api/tags';
 import { getMergeOutcome } from '../model/completion';
@@ -46,12 +47,19 @@ export function useMergeProgress(
   }, [outcome, mergeFailureMessage, t]);
 
   // No write precedes the change to `completed`, so no mutation invalidates these. A merge can also
-  // start runs and complete the linked work items.
+  // delete its branch, start runs and complete the linked work items.
   const previousStatusRef = useRef(status);
   useEffect(() => {
     if (previousStatusRef.current === 'active' && status === 'completed') {
       const threadsTag = getTag('PullRequestThreads', { pullRequestId });
-      dispatch(taggedApi.util.invalidateTags([PULL_REQUEST_LIST_TAG, threadsTag, RUN_LIST_TAG]));
+      dispatch(
+        taggedApi.util.invalidateTags([
+          PULL_REQUEST_LIST_TAG,
+          threadsTag,
+          RUN_LIST_TAG,
+          BRANCH_LIST_TAG,
+        ]),
+      );
       dispatch(workItemsApi.util.invalidateTags([WORK_ITEM_LIST_TAG, 'WorkItem']));
     }
     previousStatusRef.current = status;

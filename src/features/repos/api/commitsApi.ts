@@ -1,6 +1,5 @@
 import {
   apiPath,
-  baseApi,
   createPagingOptions,
   createQueryFn,
   syncListCache,
@@ -17,6 +16,7 @@ import {
   type ChangeResponse,
   type CommitResponse,
 } from './commitMappers';
+import { BRANCH_LIST_TAG, taggedApi } from './tags';
 
 const COMMIT_PAGE_SIZE = 50;
 const CHANGE_PAGE_SIZE = 1000;
@@ -62,11 +62,12 @@ async function fetchCommitChanges(
   };
 }
 
-const commitsApi = baseApi.injectEndpoints({
+const commitsApi = taggedApi.injectEndpoints({
   endpoints: build => ({
     listBranchCommits: build.infiniteQuery<Page<Commit, number>, BranchReference, number>({
       infiniteQueryOptions: createPagingOptions(0),
       queryFn: createQueryFn(fetchCommits),
+      providesTags: [BRANCH_LIST_TAG],
       onQueryStarted: syncListCache,
     }),
     getCommit: build.query<Commit, CommitReference>({ queryFn: createQueryFn(fetchCommit) }),

@@ -1,13 +1,8 @@
-import {
-  apiPath,
-  baseApi,
-  createQueryFn,
-  syncListCache,
-  type HttpClient,
-} from '../../../shared/api';
+import { apiPath, createQueryFn, syncListCache, type HttpClient } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
 import { MAX_FILE_BYTES, parseFileContent, type FileContent } from '../model/fileContent';
 import type { PathReference, RepositoryReference, TreeEntry } from '../model/repository';
+import { BRANCH_LIST_TAG, taggedApi } from './tags';
 
 /** Shorter than the default, because one entry can hold megabytes. */
 const KEEP_UNUSED_BLOBS_SECONDS = 120;
@@ -99,10 +94,11 @@ function fetchBlobs(client: HttpClient, { objectIds, ...reference }: BlobsArgume
 }
 
 export const { useListDirectoryQuery, useLazyListDirectoryQuery, useGetBlobsQuery } =
-  baseApi.injectEndpoints({
+  taggedApi.injectEndpoints({
     endpoints: build => ({
       listDirectory: build.query<TreeEntry[], PathReference>({
         queryFn: createQueryFn(fetchDirectory),
+        providesTags: [BRANCH_LIST_TAG],
         onQueryStarted: syncListCache,
       }),
       getBlobs: build.query<FileContent[], BlobsArgument>({

@@ -1,6 +1,5 @@
 import {
   apiPath,
-  baseApi,
   createQueryFn,
   fetchAllPages,
   syncListCache,
@@ -8,6 +7,7 @@ import {
 } from '../../../shared/api';
 import { compareText } from '../../../shared/utils/compareText';
 import { getBranchName, type Repository, type RepositoryReference } from '../model/repository';
+import { BRANCH_LIST_TAG, taggedApi } from './tags';
 
 const BRANCH_PAGE_SIZE = 1000;
 
@@ -50,7 +50,7 @@ async function fetchBranches(client: HttpClient, { project, repository }: Reposi
   return refs.map(ref => getBranchName(ref.name));
 }
 
-export const { useListRepositoriesQuery, useListBranchesQuery } = baseApi.injectEndpoints({
+export const { useListRepositoriesQuery, useListBranchesQuery } = taggedApi.injectEndpoints({
   endpoints: build => ({
     listRepositories: build.query<Repository[], string>({
       queryFn: createQueryFn(fetchRepositories),
@@ -58,6 +58,7 @@ export const { useListRepositoriesQuery, useListBranchesQuery } = baseApi.inject
     }),
     listBranches: build.query<string[], RepositoryReference>({
       queryFn: createQueryFn(fetchBranches),
+      providesTags: [BRANCH_LIST_TAG],
       onQueryStarted: syncListCache,
     }),
   }),

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../shared/device';
-import { radii, spacing } from '../../../shared/theme';
-import { InlineQueryError, Panel, Section, Skeleton, SkeletonBlock } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { InlineQueryError, Panel, PanelSkeleton, Section } from '../../../shared/ui';
 import { useBlobQuery } from '../hooks/useBlobQuery';
 import { getFileName } from '../model/paths';
 import type { PathReference } from '../model/repository';
@@ -28,11 +28,7 @@ export function Readme({ reference, objectId }: ReadmeProps) {
             <MarkdownDocument reference={reference} text={content.text} />
           </Panel>
         )}
-        {!content && contentQuery.isFetching && (
-          <Skeleton>
-            <SkeletonBlock height={160} borderRadius={radii.md} />
-          </Skeleton>
-        )}
+        {!content && contentQuery.isFetching && <PanelSkeleton lineCount={5} />}
         {!content && <InlineQueryError query={contentQuery} />}
       </Section>
     </View>

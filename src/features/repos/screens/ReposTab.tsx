@@ -24,10 +24,15 @@ export function ReposTab({ project }: ProjectTabProps) {
         query={repositoriesQuery}
         items={repositories}
         getKey={repository => repository.name}
-        empty={{
-          icon: repositoryIcon,
-          message: searchText.trim() ? t('list.noMatches') : t('list.empty'),
-        }}
+        empty={
+          searchText.trim()
+            ? { icon: repositoryIcon, message: t('list.noMatches') }
+            : {
+                icon: repositoryIcon,
+                message: t('list.empty'),
+                description: t('list.emptyDescription'),
+              }
+        }
         renderItem={({ item }) => <RepositoryRow project={project} repository={item} />}
       />
     </>

@@ -2,7 +2,7 @@ import sprintIcon from '@iconify-icons/material-symbols/date-range-outline-round
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../../../shared/api';
-import { radii, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import {
   ListSectionHeader,
   ListSkeleton,
@@ -31,8 +31,16 @@ function OverviewSkeleton() {
   return (
     <>
       <Skeleton style={[styles.header, styles.skeletonHeader]}>
-        <SkeletonBlock height={112} borderRadius={radii.md} />
-        <SkeletonBlock height={268} borderRadius={radii.md} />
+        <Panel>
+          <SkeletonBlock width="70%" height={40} />
+          <SkeletonBlock height={8} />
+          <SkeletonBlock width="85%" height={14} />
+        </Panel>
+        <Panel>
+          <SkeletonBlock width="30%" height={22} />
+          <SkeletonBlock height={182} />
+          <SkeletonBlock width="60%" height={14} />
+        </Panel>
       </Skeleton>
       <ListSkeleton rowCount={4} />
     </>

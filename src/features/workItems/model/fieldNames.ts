@@ -19,14 +19,18 @@ export const FIELD = {
   remainingWork: 'Microsoft.VSTS.Scheduling.RemainingWork',
 } as const;
 
+export const HOUR_FIELDS = [
+  'Microsoft.VSTS.Scheduling.OriginalEstimate',
+  FIELD.remainingWork,
+  'Microsoft.VSTS.Scheduling.CompletedWork',
+];
+
 /** Each type has only some of these, depending on its process. */
 export const ESTIMATE_FIELDS = [
   'Microsoft.VSTS.Scheduling.StoryPoints',
   'Microsoft.VSTS.Scheduling.Effort',
   'Microsoft.VSTS.Scheduling.Size',
-  'Microsoft.VSTS.Scheduling.OriginalEstimate',
-  FIELD.remainingWork,
-  'Microsoft.VSTS.Scheduling.CompletedWork',
+  ...HOUR_FIELDS,
 ];
 
 /** The `FIELD` key and the data type of each field that has a translated name, in display order. */

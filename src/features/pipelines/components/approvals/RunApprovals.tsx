@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { defineStyles, radii, spacing } from '../../../../shared/theme';
-import { MutationButton, Panel, Skeleton, SkeletonBlock, Text } from '../../../../shared/ui';
+import { defineStyles, spacing } from '../../../../shared/theme';
+import { MutationButton, Panel, PanelSkeleton, Text } from '../../../../shared/ui';
 import { useListRunApprovalsQuery } from '../../api/approvalsApi';
 import type { Approval } from '../../model/approval';
 import type { Run } from '../../model/run';
@@ -20,11 +20,7 @@ export function RunApprovals({ run, nodes, onReview }: RunApprovalsProps) {
   const approvals = approvalsQuery.currentData?.filter(approval => approval.runId === run.id) ?? [];
 
   if (approvals.length === 0 && approvalsQuery.isFetching) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={170} borderRadius={radii.md} />
-      </Skeleton>
-    );
+    return <PanelSkeleton lineCount={6} />;
   }
   return (
     <>

@@ -1,12 +1,14 @@
 import branchIcon from '@iconify-icons/material-symbols/fork-right-rounded';
+import pullRequestIcon from '@iconify-icons/material-symbols/graph-1-outline-rounded';
+import allBranchesIcon from '@iconify-icons/material-symbols/select-all-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPageItems } from '../../../../shared/api';
 import { useDisclosure } from '../../../../shared/hooks';
-import { Chip, ChipRow, OptionSheet, SelectChip, Toolbar } from '../../../../shared/ui';
+import { Chip, ChipRow, Icon, OptionSheet, SelectChip, Toolbar } from '../../../../shared/ui';
 import { useListRunsInfiniteQuery, type RunFilters } from '../../api/runsApi';
 import type { PipelineReference } from '../../model/pipeline';
-import { formatSourceBranch, parseSourceBranch } from '../../model/sourceBranch';
+import { formatSourceBranch, getPullRequestId, parseSourceBranch } from '../../model/sourceBranch';
 
 const RESULT_FILTERS = [
   'running',
@@ -20,6 +22,10 @@ interface RunFilterBarProps {
   pipeline: PipelineReference;
   filters: RunFilters;
   onChange: (filters: RunFilters) => void;
+}
+
+function BranchIcon({ sourceBranch }: { sourceBranch: string }) {
+  return <Icon source={getPullRequestId(sourceBranch) ? pullRequestIcon : branchIcon} />;
 }
 
 /**
@@ -36,10 +42,16 @@ function BranchFilterSheet({
   const [typedName, setTypedName] = useState('');
   const runsQuery = useListRunsInfiniteQuery(pipeline);
   const runs = getPageItems(runsQuery.currentData, run => run.sourceBranch) ?? [];
-  const typedOption = { value: parseSourceBranch(typedName), label: typedName };
+  const typedBranch = parseSourceBranch(typedName);
+  const typedOption = {
+    value: typedBranch,
+    label: typedName,
+    leading: <BranchIcon sourceBranch={typedBranch} />,
+  };
   const recentOptions = runs.map(({ sourceBranch }) => ({
     value: sourceBranch,
     label: formatSourceBranch(sourceBranch),
+    leading: <BranchIcon sourceBranch={sourceBranch} />,
   }));
   const isTypedNameNew =
     typedName !== '' &&
@@ -49,7 +61,7 @@ function BranchFilterSheet({
     <OptionSheet
       title={t('branch')}
       options={[
-        { value: null, label: t('runs.allBranches') },
+        { value: null, label: t('runs.allBranches'), leading: <Icon source={allBranchesIcon} /> },
         ...recentOptions,
         ...(isTypedNameNew ? [{ ...typedOption, caption: t('runs.useTypedBranch') }] : []),
       ]}

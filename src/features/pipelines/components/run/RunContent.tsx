@@ -70,6 +70,8 @@ export function RunContent({
   const waitingApprovalIds = findWaitingApprovals(nodes)
     .map(({ node }) => node.id)
     .join();
+  // The commits lead a failed run, because one of them probably broke it.
+  const hasCommitsFirst = run.result === 'failed';
   const commitsSection = <RunCommits run={run} reference={reference} />;
 
   return (
@@ -88,12 +90,12 @@ export function RunContent({
           )}
           {run.result !== 'canceled' && <FailureSummary timeline={reference} nodes={nodes} />}
           {hasFailed && <FailedTests reference={reference} />}
-          {hasFailed && commitsSection}
+          {hasCommitsFirst && commitsSection}
         </>
       }
       footer={
         <>
-          {!hasFailed && commitsSection}
+          {!hasCommitsFirst && commitsSection}
           <RunWorkItems reference={reference} />
         </>
       }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { toApiError } from '../../../../shared/api';
 import { useDisclosure } from '../../../../shared/hooks';
-import { MutationButton, showToast } from '../../../../shared/ui';
+import { MutationButton } from '../../../../shared/ui';
 import type { Review } from '../../hooks/useReview';
 import { usePullRequestUpdate } from '../../hooks/usePullRequestUpdate';
 import { canComplete, type CompletionOptions } from '../../model/completion';
@@ -27,15 +27,11 @@ export function CompleteButton({ review, pullRequest, ...buttonProps }: Complete
   const { reviewedCommitId, detailQuery, isMerging, trackCompletion } = review;
 
   async function handleFailure(error: unknown) {
-    if (toApiError(error).typeKey !== SOURCE_MOVED_TYPE_KEY) {
-      throw error;
+    if (toApiError(error).typeKey === SOURCE_MOVED_TYPE_KEY) {
+      // The sheet stays open, and explains the new commit once it has loaded.
+      await detailQuery.refetch();
     }
-    await detailQuery.refetch();
-    showToast({
-      tone: 'error',
-      message: t('completion.sourceMoved'),
-      description: t('completion.sourceMovedDescription'),
-    });
+    throw error;
   }
 
   function completePullRequest(commitId: string, completionOptions: CompletionOptions) {

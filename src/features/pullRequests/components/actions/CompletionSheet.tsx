@@ -1,15 +1,12 @@
-import checkedIcon from '@iconify-icons/material-symbols/radio-button-checked';
-import uncheckedIcon from '@iconify-icons/material-symbols/radio-button-unchecked';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePreference } from '../../../../shared/device';
 import { spacing } from '../../../../shared/theme';
 import {
   ConfirmSheet,
-  Icon,
-  ListRow,
   ListSkeleton,
   Notice,
+  RadioRow,
   RowGroup,
   SwitchRow,
   type SheetProps,
@@ -68,21 +65,12 @@ export function CompletionSheet(props: CompletionSheetProps) {
           <ListSkeleton rowCount={2} />
         ) : (
           strategies.map(strategy => (
-            <ListRow
+            <RadioRow
               key={strategy}
-              role="radio"
-              aria-label={t(`completion.strategies.${strategy}`)}
-              aria-checked={strategy === mergeStrategy}
+              isChecked={strategy === mergeStrategy}
               title={t(`completion.strategies.${strategy}`)}
               titleVariant="body"
               caption={t(`completion.strategyCaptions.${strategy}`)}
-              leading={
-                strategy === mergeStrategy ? (
-                  <Icon source={checkedIcon} color="primary" />
-                ) : (
-                  <Icon source={uncheckedIcon} />
-                )
-              }
               style={styles.strategy}
               onPress={() => setOptions({ ...options, mergeStrategy: strategy })}
             />

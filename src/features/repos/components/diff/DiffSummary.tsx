@@ -34,14 +34,14 @@ export function DiffSummary({ change, diff, ignoresWhitespace }: DiffSummaryProp
             color="success"
             aria-label={t('diff.addedCount', { count: diff.addedCount })}
           >
-            +{diff.addedCount}
+            {t('diff.addedShort', { lineCount: diff.addedCount })}
           </Text>
           <Text
             variant="label"
             color="error"
             aria-label={t('diff.deletedCount', { count: diff.deletedCount })}
           >
-            −{diff.deletedCount}
+            {t('diff.deletedShort', { lineCount: diff.deletedCount })}
           </Text>
         </>
       )}

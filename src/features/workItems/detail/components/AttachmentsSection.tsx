@@ -4,16 +4,16 @@ import cameraIcon from '@iconify-icons/material-symbols/photo-camera-outline-rou
 import libraryIcon from '@iconify-icons/material-symbols/photo-library-outline-rounded';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useDisclosure } from '../../../../shared/hooks';
+import { useDisclosure, useFormatters } from '../../../../shared/hooks';
 import { spacing } from '../../../../shared/theme';
-import { MenuSheet, RowGroup, Section, showToast } from '../../../../shared/ui';
+import { ActionRow, MenuSheet, RowGroup, Section, showToast } from '../../../../shared/ui';
 import type { WorkItemDetail } from '../../model/workItem';
 import { useAttachmentPicker } from '../hooks/useAttachmentPicker';
 import { useAttachmentUpload } from '../hooks/useAttachmentUpload';
 import { getAttachments, MAX_ATTACHMENT_COUNT } from '../model/attachments';
 import { AccessDeniedSheet } from './AccessDeniedSheet';
-import { ActionRow } from './ActionRow';
 import { AttachmentTile } from './AttachmentTile';
+import { RemoveRelationAction, type RelationChoice } from './RemoveRelationAction';
 import { UploadRow } from './UploadRow';
 
 const SOURCES = [
@@ -28,7 +28,18 @@ export function AttachmentsSection({ workItem }: { workItem: WorkItemDetail }) {
   const sourceSheet = useDisclosure();
   const { upload, startUpload, cancelUpload } = useAttachmentUpload({ project, workItemId });
   const { openPicker, accessDenial, dismissAccessDenial } = useAttachmentPicker(startUpload);
+  const { formatFileSize } = useFormatters();
   const attachments = getAttachments(relations);
+  const removalChoices: RelationChoice[] = relations
+    .toReversed()
+    .flatMap(relation =>
+      getAttachments([relation]).map(({ name, byteCount }) => ({
+        relation,
+        label: name,
+        caption: formatFileSize(byteCount),
+        icon: attachIcon,
+      })),
+    );
 
   function handleAdd() {
     if (attachments.length < MAX_ATTACHMENT_COUNT) {
@@ -42,7 +53,12 @@ export function AttachmentsSection({ workItem }: { workItem: WorkItemDetail }) {
   }
 
   return (
-    <Section title={t('attachments.title')}>
+    <Section
+      title={t('attachments.title')}
+      trailing={
+        <RemoveRelationAction workItem={workItem} section="attachments" choices={removalChoices} />
+      }
+    >
       <RowGroup>
         {attachments.length > 0 && (
           <FlatList

@@ -1,10 +1,16 @@
 import earlierIcon from '@iconify-icons/material-symbols/keyboard-arrow-up-rounded';
 import { useTranslation } from 'react-i18next';
 import { hasQueryFailed, type QueryState } from '../../../../shared/api';
-import { InlineQueryError, ListRow, ListSkeleton, RowGroup, Section } from '../../../../shared/ui';
+import {
+  ActionRow,
+  InlineQueryError,
+  ListRow,
+  ListSkeleton,
+  RowGroup,
+  Section,
+} from '../../../../shared/ui';
 import type { WorkItemReference } from '../../api/workItemRequests';
 import type { WorkItemComment } from '../api/commentRequests';
-import { ActionRow } from './ActionRow';
 import { WorkItemCommentView } from './WorkItemCommentView';
 
 interface DiscussionSectionProps extends WorkItemReference {

@@ -26,7 +26,7 @@ function FieldCell({ label, text }: { label: string; text: string }) {
   );
 }
 
-/** The filled fields that are not rich text, in two columns, and the tags. */
+/** The tags, then the filled fields that are not rich text. What a list row holds comes first. */
 export function FieldPanel({ workItem, definitions }: FieldPanelProps) {
   const { t } = useTranslation('workItemDetail');
   const formatFieldValue = useFieldFormatter();
@@ -42,14 +42,6 @@ export function FieldPanel({ workItem, definitions }: FieldPanelProps) {
 
   return (
     <Panel>
-      <View style={styles.grid}>
-        {fields.map(({ referenceName, name, value, dataType }) => (
-          <FieldCell key={referenceName} label={name} text={formatFieldValue(value, dataType)} />
-        ))}
-        {createdBy ? (
-          <FieldCell label={t('fields.createdBy')} text={formatFieldValue(createdBy, 'identity')} />
-        ) : null}
-      </View>
       {workItem.tags.length > 0 && (
         <View style={styles.tags}>
           {workItem.tags.map(tag => (
@@ -57,6 +49,18 @@ export function FieldPanel({ workItem, definitions }: FieldPanelProps) {
           ))}
         </View>
       )}
+      <View style={styles.grid}>
+        {fields.map(field => (
+          <FieldCell
+            key={field.referenceName}
+            label={field.name}
+            text={formatFieldValue(field.value, field)}
+          />
+        ))}
+        {typeof createdBy === 'object' ? (
+          <FieldCell label={t('fields.createdBy')} text={createdBy.displayName} />
+        ) : null}
+      </View>
     </Panel>
   );
 }

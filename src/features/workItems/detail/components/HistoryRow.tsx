@@ -53,7 +53,7 @@ function ChangeLine({ change, definitions }: ChangeLineProps) {
     return <Text variant="bodySmall">{describeChange()}</Text>;
   }
   const [oldText, newText] = [change.oldValue, change.newValue].map(value =>
-    value === undefined ? t('history.none') : formatFieldValue(value, field.dataType),
+    value === undefined ? t('history.none') : formatFieldValue(value, field),
   );
   return (
     <View

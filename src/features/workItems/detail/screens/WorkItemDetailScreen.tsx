@@ -7,16 +7,14 @@ import { getPageItems } from '../../../../shared/api';
 import { useIsOffline } from '../../../../shared/device';
 import { useDisclosure } from '../../../../shared/hooks';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
-import { radii } from '../../../../shared/theme';
 import {
   EmptyState,
   IconButton,
   MoreButton,
+  PanelSkeleton,
   QueryView,
   Screen,
   ScrollContent,
-  Skeleton,
-  SkeletonBlock,
 } from '../../../../shared/ui';
 import { CommentComposer } from '../../../people';
 import { useGetWorkItemQuery } from '../../api/workItemsApi';
@@ -107,11 +105,7 @@ export function WorkItemDetailScreen({ route, navigation }: ScreenProps<'WorkIte
                 />
               </>
             )}
-            {!detail && !isOffline && itemQuery.isFetching && (
-              <Skeleton>
-                <SkeletonBlock height={220} borderRadius={radii.md} />
-              </Skeleton>
-            )}
+            {!detail && !isOffline && itemQuery.isFetching && <PanelSkeleton lineCount={8} />}
             {!detail && isOffline && (
               <EmptyState
                 icon={offlineIcon}

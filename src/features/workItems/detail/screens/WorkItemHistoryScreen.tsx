@@ -1,7 +1,7 @@
 import historyIcon from '@iconify-icons/material-symbols/history-rounded';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../../shared/navigation/routes';
-import { QueryList, Screen } from '../../../../shared/ui';
+import { ListSkeleton, QueryList, Screen } from '../../../../shared/ui';
 import { useListWorkItemHistoryQuery } from '../api/historyApi';
 import { HistoryRow } from '../components/HistoryRow';
 import { useFieldDefinitions } from '../hooks/useFieldDefinitions';
@@ -18,6 +18,7 @@ export function WorkItemHistoryScreen({ route }: ScreenProps<'WorkItemHistory'>)
       <QueryList
         query={historyQuery}
         items={historyQuery.currentData}
+        skeleton={<ListSkeleton hasSecondCaption />}
         getKey={entry => entry.id}
         empty={{ icon: historyIcon, message: t('history.empty') }}
         renderItem={({ item }) => <HistoryRow entry={item} definitions={definitions} />}

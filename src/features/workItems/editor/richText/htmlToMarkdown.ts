@@ -64,7 +64,7 @@ const SERIALIZER_OPTIONS: Options = {
 
 /** Converts `html` for editing. What Markdown cannot express stays as HTML within the result. */
 export function convertHtmlToMarkdown(html: string): References & { markdown: string } {
-  const references: References = { mentionNames: {}, imageUrls: {} };
+  const references: References = { mentionNames: {}, imageUrls: {}, imageSizes: {} };
   const tree = toMdast(fromParse5(parseFragment(html)), {
     handlers: { ...blockHandlers, ...createInlineHandlers(references) },
     nodeHandlers: { comment: () => undefined },

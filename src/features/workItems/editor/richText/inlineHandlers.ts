@@ -1,4 +1,5 @@
 import type { Element } from 'hast';
+import { toHtml } from 'hast-util-to-html';
 import { defaultHandlers, type Handle, type State } from 'hast-util-to-mdast';
 import type { RootContent } from 'mdast';
 import { BLOCK_TAG_PATTERN, containsElement, getText } from './elements';
@@ -10,6 +11,8 @@ export interface References {
   mentionNames: Record<string, string>;
   /** URLs by reference label. A URL can be a megabyte of base64, which is no text to edit. */
   imageUrls: Record<string, string>;
+  /** By reference label, the HTML attributes that size the image, each after a space. */
+  imageSizes: Record<string, string>;
 }
 
 const MENTION_ATTRIBUTE_PATTERN = /^version:2\.0,([\da-f-]{36})$/i;
@@ -84,9 +87,12 @@ export function createInlineHandlers(references: References): Record<string, Han
     return href ? defaultHandlers.a(state, element) : state.all(element);
   };
 
-  const convertImage: Handle = (_state, { properties: { src, alt } }) => {
+  const convertImage: Handle = (_state, element) => {
+    const { src, alt, width, height, style } = element.properties;
+    const sizeTag = toHtml({ ...element, properties: { width, height, style } });
     const identifier = `image-${Object.keys(references.imageUrls).length + 1}`;
     references.imageUrls[identifier] = String(src ?? '');
+    references.imageSizes[identifier] = sizeTag.slice('<img'.length, -'>'.length);
     return { type: 'imageReference', referenceType: 'full', identifier, alt: String(alt ?? '') };
   };
 

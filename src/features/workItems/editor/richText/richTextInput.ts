@@ -8,6 +8,8 @@ export type RichTextFormat = 'html' | 'markdown';
 export interface RichTextInput extends CommentDraft {
   /** URLs by the reference label that `text` uses for each image. */
   imageUrls: Record<string, string>;
+  /** The HTML attributes that size each image, by the same label. */
+  imageSizes?: Record<string, string>;
 }
 
 /** `getMentionName` names the mentions of Markdown, which holds only their ids. */
@@ -19,8 +21,8 @@ export function toRichTextInput(
   if (format === 'markdown' || content === '') {
     return { ...decodeMentions(content, getMentionName), imageUrls: {} };
   }
-  const { markdown, mentionNames, imageUrls } = convertHtmlToMarkdown(content);
-  return { ...decodeMentions(markdown, id => mentionNames[id] ?? id), imageUrls };
+  const { markdown, mentionNames, ...images } = convertHtmlToMarkdown(content);
+  return { ...decodeMentions(markdown, id => mentionNames[id] ?? id), ...images };
 }
 
 /** Returns the value to save in a field of `format`. */
@@ -29,10 +31,16 @@ export function serializeRichText(input: RichTextInput, format: RichTextFormat):
   if (format === 'markdown') {
     return markdown;
   }
+  // Markdown has no image sizes, so each image's title marks where its attributes belong.
   const definitions = Object.entries(input.imageUrls).map(
-    ([label, url]) => `[${label}]: <${url.replace(/[\s<>]/g, encodeURIComponent)}>`,
+    ([label, url]) => `[${label}]: <${url.replace(/[\s<>]/g, encodeURIComponent)}> "${label}"`,
   );
   const getMentionName = (id: string) =>
     input.mentions.find(({ identityId }) => identityId === id)?.label ?? id;
-  return convertMarkdownToHtml([...definitions, markdown].join('\n\n'), { getMentionName }).trim();
+  return convertMarkdownToHtml([...definitions, markdown].join('\n\n'), { getMentionName })
+    .replace(
+      /(<img [^>]*) title="(image-\d+)"/g,
+      (_match, tagStart: string, label: string) => tagStart + (input.imageSizes?.[label] ?? ''),
+    )
+    .trim();
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, Icon, SelectChip } from '../../../../shared/ui';
 import { PROCESS_QUERY_OPTIONS, useListWorkItemTypesQuery } from '../../api/processApi';
 import { toStateOption, toTypeOption } from '../../components/options';
+import { StateDot } from '../../components/StateLabel';
 import { getDistinctStates, getDoneStateNames, type WorkFilters } from '../model/filters';
 import { SavedQueryChip } from './SavedQueryChip';
 
@@ -41,8 +42,8 @@ export function FilterChips({ project, filters, onChange }: FilterChipsProps) {
     ...types.map(type => toTypeOption(project, type)),
   ];
   const stateOptions = types && [
-    { value: null, label: t('list.allStates') },
-    { value: NOT_DONE, label: t('list.notDone') },
+    { value: null, label: t('list.allStates'), leading: <StateDot color={undefined} /> },
+    { value: NOT_DONE, label: t('list.notDone'), leading: <StateDot color={undefined} /> },
     ...getStatesOfType(filters.type).map(toStateOption),
   ];
 
