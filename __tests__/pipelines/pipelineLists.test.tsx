@@ -126,3 +126,15 @@ test('names the missing parameter when a run cannot be queued', async () => {
 
   expect(await screen.findByText(/'environment' parameter must be provided/)).toBeOnTheScreen();
 });
+
+test('runs a pipeline with the typed parameters', async () => {
+  const { user, waitForRequest } = await openPipelines();
+  await pressButton('Checkout end-to-end');
+  await pressButton('Run pipeline');
+
+  await user.paste(await screen.findByLabelText('Parameters'), 'environment=staging');
+  await pressButton('Start run');
+
+  const { body } = await waitForRequest({ method: 'POST', pathPattern: '/builds' });
+  expect(body.templateParameters).toEqual({ environment: 'staging' });
+});

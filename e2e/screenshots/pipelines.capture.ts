@@ -58,6 +58,8 @@ test('run list', async ({ page, server }) => {
   await clickButton(page, 'Close');
   await clickButton(page, 'Run pipeline');
   await captureState(page, 'pipelines/runs-queue');
+  await page.getByRole('textbox', { name: 'Parameters' }).fill('region=west\nstaging');
+  await captureState(page, 'pipelines/runs-queue-error');
   await clickButton(page, 'Close');
   await clickButton(page, 'Result');
   await clickControl(page, 'radio', 'Partly succeeded');

@@ -11,7 +11,7 @@ export const accounts: Translation<'accounts'> = {
   kind: { oauth: '工作账户', pat: '访问令牌' },
   welcome: {
     title: 'Pipit',
-    description: '随时随地处理 Azure DevOps 的工作项、评审和流水线。',
+    description: '随时随地处理 Azure DevOps 的工作项、审阅和流水线。',
     hint: '没有工作或学校账户？请使用令牌。',
   },
   oauth: {

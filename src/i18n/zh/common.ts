@@ -46,7 +46,7 @@ export const common: Translation<'common'> = {
     work: '工作',
     boards: '看板',
     pipelines: '流水线',
-    repos: '仓库',
+    repos: '存储库',
     pullRequests: '拉取请求',
   },
   time: {

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 export const workItemDetail: Translation<'workItemDetail'> = {
   updated: '更新于 {{time}}',
   reload: '重新加载',
-  offline: { message: '其余内容需要联网', description: '恢复联网后将加载描述、链接和评论。' },
+  offline: { message: '其余内容需要联网', description: '恢复联网后将加载说明、链接和评论。' },
   fields: {
     createdBy: '创建者',
     yes: '是',

@@ -111,6 +111,6 @@ const useStyles = defineStyles(colors => ({
     writingDirection: 'ltr',
     color: colors.codeForeground,
   },
-  wrappedText: { flex: 1, flexShrink: 1, paddingRight: spacing.sm },
+  wrappedText: { flex: 1, flexShrink: 1, minWidth: 0, paddingRight: spacing.sm },
   truncationMark: { color: codeColors.yellow, backgroundColor: lineTints.warning },
 }));

@@ -25,7 +25,10 @@ const RENDER_CONFIG: RenderHTMLConfig = {
   enableExperimentalGhostLinesPrevention: true,
   enableExperimentalMarginCollapsing: true,
   defaultTextProps: { selectable: true },
-  renderersProps: { ul: { markerBoxStyle: { paddingRight: spacing.xs } } },
+  renderersProps: {
+    ul: { markerBoxStyle: { paddingRight: spacing.xs } },
+    ol: { markerBoxStyle: { paddingRight: 2 } },
+  },
   renderers: {
     a: LinkRenderer,
     body: BodyRenderer,

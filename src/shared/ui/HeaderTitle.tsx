@@ -3,8 +3,6 @@ import { Text } from './Text';
 
 /** The width that the buttons on both sides of the title can take. */
 const BUTTONS_WIDTH_DP = 160;
-/** The native header has a fixed height. */
-const MAX_FONT_SCALE = 1.15;
 
 interface HeaderTitleProps {
   title: string;
@@ -13,7 +11,7 @@ interface HeaderTitleProps {
 
 export function HeaderTitle({ title, subtitle }: HeaderTitleProps) {
   const maxWidth = useWindowDimensions().width - BUTTONS_WIDTH_DP;
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE, style: styles.line };
+  const lineProps = { numberOfLines: 1, style: styles.line };
 
   return (
     <View style={{ maxWidth }}>

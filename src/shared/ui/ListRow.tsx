@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { defineStyles, spacing, type ColorName, type TextVariant } from '../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const MAX_LINE_COUNT = 2;
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -28,15 +30,17 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  // Larger text fits fewer words on a line.
+  const lineCount = Math.ceil(MAX_LINE_COUNT * useWindowDimensions().fontScale);
   const content = (
     <>
       {leading ? <View style={!!children && styles.topAligned}>{leading}</View> : null}
       <View style={styles.lines}>
-        <Text variant={titleVariant} color={titleColor} numberOfLines={2}>
+        <Text variant={titleVariant} color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" color="mutedText" numberOfLines={2}>
+          <Text variant="caption" color="mutedText" numberOfLines={lineCount}>
             {caption}
           </Text>
         ) : null}

@@ -7,6 +7,10 @@ import { defineStyles } from '../theme';
 import { BottomInsetContext } from './bottomInset';
 import { HeaderTitle } from './HeaderTitle';
 import { OfflineBanner } from './OfflineBanner';
+import { MaxFontScaleContext } from './Text';
+
+/** The native header has a fixed height. */
+const MAX_HEADER_FONT_SCALE = 1.15;
 
 interface ScreenProps {
   title: string;
@@ -21,6 +25,12 @@ interface ScreenProps {
   /** Set when `children` end in a tab bar, which applies the bottom inset itself. */
   hasTabBar?: boolean;
   children: ReactNode;
+}
+
+function createHeaderRenderer(content: ReactNode) {
+  return content
+    ? () => <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{content}</MaxFontScaleContext>
+    : undefined;
 }
 
 /** The frame of a stack screen: header, offline banner, safe areas and keyboard avoidance. */
@@ -42,9 +52,11 @@ export function Screen({
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerTitle: () => headerTitle ?? <HeaderTitle title={title} subtitle={subtitle} />,
-      headerLeft: headerLeft ? () => headerLeft : undefined,
-      headerRight: headerRight ? () => headerRight : undefined,
+      headerTitle: createHeaderRenderer(
+        headerTitle ?? <HeaderTitle title={title} subtitle={subtitle} />,
+      ),
+      headerLeft: createHeaderRenderer(headerLeft),
+      headerRight: createHeaderRenderer(headerRight),
     });
   }, [navigation, title, subtitle, headerTitle, headerLeft, headerRight]);
 

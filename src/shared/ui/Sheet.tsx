@@ -101,7 +101,7 @@ const useStyles = defineStyles(colors => ({
     paddingRight: spacing.xxs,
   },
   rotatingHeader: { marginTop: 1 },
-  title: { flex: 1, paddingVertical: spacing.ms },
+  title: { flex: 1, marginVertical: spacing.ms },
   body: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xxs },
   fullWidthBody: { paddingBottom: spacing.sm },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -36,10 +36,20 @@ function Underline({ layout: { x, width } }: { layout: LayoutRectangle }) {
 export function Tabs<Value extends string>({ tabs, value, style, onChange }: TabsProps<Value>) {
   const styles = useStyles();
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const scrollRef = useRef<ScrollView>(null);
   const selectedLayout = layouts[value];
+  const selectedX = selectedLayout?.x;
+
+  // With large text the tabs overflow, and the selected one must stay in view.
+  useEffect(() => {
+    if (selectedX !== undefined) {
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedX - MIN_TOUCH_TARGET_DP) });
+    }
+  }, [selectedX]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       role="tablist"
       horizontal
       bounces={false}

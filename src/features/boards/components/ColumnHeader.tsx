@@ -57,11 +57,20 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_TARGET_DP,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xxs,
   },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.sm,
+  },
   name: { flexShrink: 1 },
-  limit: { maxWidth: '50%', paddingHorizontal: spacing.sm },
+  limit: { paddingRight: spacing.sm },
 });

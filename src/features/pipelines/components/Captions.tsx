@@ -44,7 +44,7 @@ export function CaptionRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.ms },
   caption: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
   text: { flexShrink: 1 },
 });

@@ -52,6 +52,6 @@ export function CommitRow({ project, repository, commit, onPress }: CommitRowPro
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  byline: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  byline: { flexGrow: 1, flexShrink: 1 },
 });

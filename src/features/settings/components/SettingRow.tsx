@@ -19,7 +19,7 @@ export function SettingRow({ label, value, onPress }: SettingRowProps) {
       titleVariant="body"
       trailing={
         <View style={styles.trailing}>
-          <Text color="mutedText" numberOfLines={1} style={styles.value}>
+          <Text color="mutedText" numberOfLines={2} style={styles.value}>
             {value}
           </Text>
           <Icon source={chevronIcon} />
@@ -32,5 +32,5 @@ export function SettingRow({ label, value, onPress }: SettingRowProps) {
 
 const styles = StyleSheet.create({
   trailing: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, textAlign: 'right' },
 });

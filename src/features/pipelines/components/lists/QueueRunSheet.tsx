@@ -1,7 +1,8 @@
 import branchIcon from '@iconify-icons/material-symbols/fork-right-rounded';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDisclosure } from '../../../../shared/hooks';
+import { StyleSheet } from 'react-native';
+import { useDebouncedValue, useDisclosure } from '../../../../shared/hooks';
 import { useStackNavigation } from '../../../../shared/navigation/routes';
 import { ConfirmSheet, Icon, SelectField, TextField } from '../../../../shared/ui';
 import { BranchSheet } from '../../../repos';
@@ -10,6 +11,7 @@ import { useQueueRunMutation } from '../../api/runActionsApi';
 import { useAttemptRecorder } from '../../hooks/useAttemptRecorder';
 import type { PipelineReference } from '../../model/pipeline';
 import { getRunReference } from '../../model/run';
+import { parseRunParameters } from '../../model/runParameters';
 import { formatSourceBranch, parseSourceBranch } from '../../model/sourceBranch';
 import { QueryErrorNotice } from '../QueryErrorNotice';
 
@@ -26,6 +28,10 @@ export function QueueRunSheet({ pipeline, pipelineName, onClose }: QueueRunSheet
   const [queueRun] = useQueueRunMutation();
   const recordAttempt = useAttemptRecorder();
   const [chosenBranch, setChosenBranch] = useState<string>();
+  // Parameters can hold credentials, so they are not stored as a draft.
+  const [parameterText, setParameterText] = useState('');
+  const { values: templateParameters, invalidLine } = parseRunParameters(parameterText);
+  const isTyping = useDebouncedValue(parameterText) !== parameterText;
   const sourceQuery = useGetPipelineSourceQuery(pipeline);
   const { repository, defaultBranch = '' } = sourceQuery.currentData ?? {};
   const branch = chosenBranch ?? formatSourceBranch(defaultBranch);
@@ -35,11 +41,12 @@ export function QueueRunSheet({ pipeline, pipelineName, onClose }: QueueRunSheet
       title={t('queue.title', { pipelineName })}
       message={t('queue.message')}
       confirmLabel={t('queue.confirm')}
-      disabled={branch.trim() === ''}
+      disabled={branch.trim() === '' || invalidLine !== undefined}
       onConfirm={() =>
         queueRun({
           ...pipeline,
           ...recordAttempt(),
+          templateParameters,
           sourceBranch: parseSourceBranch(chosenBranch ?? defaultBranch),
         }).unwrap()
       }
@@ -64,6 +71,20 @@ export function QueueRunSheet({ pipeline, pipelineName, onClose }: QueueRunSheet
         />
       )}
       <QueryErrorNotice query={sourceQuery} message={t('queue.sourceError')} />
+      <TextField
+        label={t('queue.parameters')}
+        placeholder={t('queue.parametersPlaceholder')}
+        hint={t('queue.parametersHint')}
+        error={
+          invalidLine && !isTyping ? t('queue.invalidParameter', { line: invalidLine }) : undefined
+        }
+        value={parameterText}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        style={styles.parameters}
+        onChangeText={setParameterText}
+      />
       {branchSheet.isOpen && repository && (
         <BranchSheet
           title={t('branch')}
@@ -77,3 +98,7 @@ export function QueueRunSheet({ pipeline, pipelineName, onClose }: QueueRunSheet
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  parameters: { minHeight: 68, maxHeight: 140 },
+});

@@ -50,5 +50,5 @@ export function DiffSummary({ change, diff, ignoresWhitespace }: DiffSummaryProp
 }
 
 const styles = StyleSheet.create({
-  notes: { flex: 1 },
+  notes: { flex: 1, minWidth: 0 },
 });

@@ -17,7 +17,7 @@ import type { LinkType } from '../../model/linkTypes';
 import type { WorkItemDetail } from '../../model/workItem';
 import { useListLinkedWorkItemsQuery } from '../api/linksApi';
 import { useLinkTypeName } from '../hooks/useLinkTypeName';
-import { getLinkedWorkItemIds, getLinkReference, getLinks, type Link } from '../model/links';
+import { getLinkedWorkItemIds, getLinkEntries, getLinkReference, type Link } from '../model/links';
 import { ArtifactRow } from './ArtifactRow';
 import { LinkTargetSheet } from './LinkTargetSheet';
 import { LinkTypeSheet } from './LinkTypeSheet';
@@ -30,7 +30,8 @@ export function LinksSection({ workItem }: { workItem: WorkItemDetail }) {
   const getLinkTypeName = useLinkTypeName();
   const typeSheet = useDisclosure();
   const [newLinkType, setNewLinkType] = useState<LinkType>();
-  const links = getLinks(workItem.relations, workItem.project);
+  const entries = getLinkEntries(workItem.relations, workItem.project);
+  const links = entries.map(({ link }) => link);
   const { visibleItems: visibleLinks, hiddenCount, showMore } = useShowMore(links, LINKS_PER_PAGE);
   const ids = getLinkedWorkItemIds(visibleLinks);
   const targetsQuery = useListLinkedWorkItemsQuery({ ids });
@@ -41,14 +42,12 @@ export function LinksSection({ workItem }: { workItem: WorkItemDetail }) {
     return targets?.find(({ id }) => link.kind === 'workItem' && id === link.workItemId);
   }
 
-  const removalChoices: RelationChoice[] = workItem.relations.flatMap(relation =>
-    getLinks([relation], workItem.project).map(link => ({
-      relation,
-      label: `${getLinkTypeName(link)} ${getLinkReference(link)}`,
-      caption: findTarget(link)?.title,
-      icon: linkIcon,
-    })),
-  );
+  const removalChoices: RelationChoice[] = entries.map(({ link, relation }) => ({
+    relation,
+    label: `${getLinkTypeName(link)} ${getLinkReference(link)}`,
+    caption: findTarget(link)?.title,
+    icon: linkIcon,
+  }));
 
   function renderLink(link: Link, index: number) {
     if (link.kind !== 'workItem') {

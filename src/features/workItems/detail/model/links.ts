@@ -76,11 +76,22 @@ function getSortRank(link: Link): number {
   return link.linkType ? LINK_TYPES.indexOf(link.linkType) : LINK_TYPES.length;
 }
 
-/** Returns the links that the app can open, in display order. `project` holds the work item. */
-export function getLinks(relations: WorkItemRelation[], project: string): Link[] {
+/** Returns the links that the app can open, each with its relation, in display order. */
+export function getLinkEntries(
+  relations: WorkItemRelation[],
+  project: string,
+): { link: Link; relation: WorkItemRelation }[] {
   return relations
-    .flatMap(relation => parseRelation(relation, project) ?? [])
-    .sort((left, right) => getSortRank(left) - getSortRank(right));
+    .flatMap(relation => {
+      const link = parseRelation(relation, project);
+      return link ? { link, relation } : [];
+    })
+    .sort((left, right) => getSortRank(left.link) - getSortRank(right.link));
+}
+
+/** `project` holds the work item. */
+export function getLinks(relations: WorkItemRelation[], project: string): Link[] {
+  return getLinkEntries(relations, project).map(({ link }) => link);
 }
 
 export function getLinkedWorkItemIds(links: Link[]): number[] {
