@@ -145,6 +145,18 @@ test('long and mixed-script text', async ({ page, server }) => {
   await captureState(page, 'pullRequests/discussion-empty');
 });
 
+test('twelve reviewers', async ({ page, server }) => {
+  const { title } = getStoredPullRequest(server, 37);
+  await openProjectTab(page, 'Pull Requests');
+  await page.getByText('+9').scrollIntoViewIfNeeded();
+  await captureState(page, 'pullRequests/list-many-reviewers');
+  await clickButton(page, title);
+  await page
+    .getByRole('heading', { name: 'Reviewers' })
+    .evaluate(heading => heading.scrollIntoView());
+  await captureState(page, 'pullRequests/overview-many-reviewers');
+});
+
 test('new pull request', async ({ page, server }) => {
   await openProjectTab(page, 'Pull Requests');
   await clickButton(page, 'New pull request');

@@ -121,6 +121,16 @@ test('removal', async ({ page }) => {
   await captureSheet(page, 'Remove “Related #101”?', 'removalConfirmation-content');
 });
 
+test('toast after a deletion', async ({ page }) => {
+  await openWorkItem(page, TASK_ID);
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Delete');
+  await page.getByText(/recycle bin/).waitFor();
+  await clickButton(page, 'Delete');
+  await page.getByText('Task 116 deleted').waitFor();
+  await captureState(page, 'workItemDetail/deletion-toast');
+});
+
 test('pickers', async ({ page }) => {
   await openWorkItem(page, TASK_ID);
   await clickButton(page, 'Assignee: Maya Okafor');

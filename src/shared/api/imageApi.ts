@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { baseApi, createQueryFn } from './baseApi';
 import { downloadFile } from './downloads';
-import { parseOrganizationUrl } from './organizationUrls';
+import { isImagePath, parseOrganizationUrl } from './organizationUrls';
 import { useScope } from './scope';
 
 const PUBLIC_IMAGE_PATTERN = /^(?:https:\/\/|data:image\/)/i;
@@ -24,7 +24,9 @@ const { useDownloadImageQuery } = baseApi.injectEndpoints({
 export function useImageUri(url = ''): { uri: string | undefined; hasFailed: boolean } {
   const { organization } = useScope();
   const organizationUrl = parseOrganizationUrl(url);
-  const isOwnImage = organizationUrl?.organization === organization.toLowerCase();
+  const isOwnImage =
+    organizationUrl?.organization === organization.toLowerCase() &&
+    isImagePath(organizationUrl.path);
   const download = useDownloadImageQuery(isOwnImage ? organizationUrl.path : skipToken, {
     refetchOnMountOrArgChange: false,
   });
@@ -32,7 +34,7 @@ export function useImageUri(url = ''): { uri: string | undefined; hasFailed: boo
   if (isOwnImage) {
     return { uri: download.currentData, hasFailed: download.isError && !download.currentData };
   }
-  // Another organization would answer with its sign-in page.
+  // Without a token, the service would answer with its sign-in page.
   const isPublicImage = !organizationUrl && PUBLIC_IMAGE_PATTERN.test(url);
   return { uri: isPublicImage ? url : undefined, hasFailed: !isPublicImage };
 }

@@ -15,6 +15,23 @@ const LEGACY_HOST_PATTERN =
 /** Matches what an HTTP stack could resolve to a path outside the organization. */
 const TRAVERSAL_PATTERN = /^[^?#]*(?:[\\\t]|\/(?:\.|%2e){2}(?:[/?#]|\s*$))/i;
 
+const IMAGE_ROUTES = [
+  '_apis/wit/attachments/',
+  'WorkItemTracking/v1\\.0/AttachFileHandler\\.ashx',
+  '_apis/GraphProfile/MemberAvatars/',
+  '_api/_common/identityImage',
+  '_apis/git/repositories/[^/?#]+/(?:blobs/|items|pullRequests/\\d+/attachments/)',
+];
+const IMAGE_PATH_PATTERN = new RegExp(`^(?:/[^/?#_][^/?#]*)?/(?:${IMAGE_ROUTES.join('|')})`, 'i');
+
+/**
+ * True when `path`, below the organization, is a route that serves images. Users write image URLs,
+ * and another route could redirect, which on iOS would carry the token along.
+ */
+export function isImagePath(path: string): boolean {
+  return IMAGE_PATH_PATTERN.test(path);
+}
+
 /** Returns null unless `url` lies below an organization on one of the service's two host forms. */
 export function parseOrganizationUrl(url: string): OrganizationUrl | null {
   const match = CURRENT_HOST_PATTERN.exec(url) ?? LEGACY_HOST_PATTERN.exec(url);

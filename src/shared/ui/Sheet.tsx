@@ -91,6 +91,9 @@ const useStyles = defineStyles(colors => ({
     maxWidth: 560,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
+    // In the dark theme, the dimmed screen alone does not set the sheet apart.
+    borderTopWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.outline },

@@ -1,11 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  type LayoutRectangle,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { defineStyles, MIN_TOUCH_TARGET_DP, spacing } from '../theme';
 import { Badge } from './Badge';
@@ -19,7 +13,6 @@ const UNDERLINE_TIMING = { duration: 180 };
 interface TabsProps<Value extends string> {
   tabs: { value: Value; label: string; count?: number }[];
   value: Value;
-  style?: StyleProp<ViewStyle>;
   onChange: (value: Value) => void;
 }
 
@@ -33,7 +26,7 @@ function Underline({ layout: { x, width } }: { layout: LayoutRectangle }) {
   return <Animated.View style={[styles.underline, positionStyle]} />;
 }
 
-export function Tabs<Value extends string>({ tabs, value, style, onChange }: TabsProps<Value>) {
+export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>) {
   const styles = useStyles();
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const scrollRef = useRef<ScrollView>(null);
@@ -55,7 +48,7 @@ export function Tabs<Value extends string>({ tabs, value, style, onChange }: Tab
       bounces={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.bar, style]}
+      style={styles.bar}
       contentContainerStyle={styles.content}
     >
       {tabs.map(tab => (

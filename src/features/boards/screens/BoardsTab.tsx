@@ -25,7 +25,6 @@ export function BoardsTab({ project }: ProjectTabProps) {
             { value: 'sprints', label: t('sprints') },
           ]}
           value={tab}
-          style={isLandscape && styles.tabs}
           onChange={setTab}
         />
         <View style={isLandscape && styles.toolbar}>
@@ -45,6 +44,5 @@ export function BoardsTab({ project }: ProjectTabProps) {
 // In landscape, two bars would leave room for only one card.
 const useStyles = defineStyles(colors => ({
   singleRow: { flexDirection: 'row', backgroundColor: colors.surface },
-  tabs: { flexGrow: 1, flexBasis: 0 },
-  toolbar: { flex: 2.5 },
+  toolbar: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../../../shared/device';
 import { useDisclosure } from '../../../../shared/hooks';
 import { MIN_TOUCH_TARGET_DP, typography } from '../../../../shared/theme';
 import {
@@ -30,6 +31,7 @@ interface RemoveRelationActionProps {
 /** The button beside a section's title that asks which relation to remove, and confirms it. */
 export function RemoveRelationAction({ workItem, section, choices }: RemoveRelationActionProps) {
   const { t } = useTranslation('workItemDetail');
+  const isOffline = useIsOffline();
   const menu = useDisclosure();
   const [choice, setChoice] = useState<RelationChoice>();
   const [removeRelation] = useRemoveWorkItemRelationMutation();
@@ -39,8 +41,13 @@ export function RemoveRelationAction({ workItem, section, choices }: RemoveRelat
   return (
     <>
       {choices.length > 0 && (
-        <Touchable aria-label={title} style={styles.button} onPress={menu.open}>
-          <Text variant="label" color="primary">
+        <Touchable
+          aria-label={title}
+          disabled={isOffline}
+          style={styles.button}
+          onPress={menu.open}
+        >
+          <Text variant="label" color={isOffline ? 'mutedText' : 'primary'}>
             {t('removal.action')}
           </Text>
         </Touchable>
