@@ -57,6 +57,7 @@ function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
+    testEnvironment: '<rootDir>/__tests__/support/environment.js',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
     // Metro's entry point. Gesture Handler imports from `src`, so `lib` would load a second copy.

@@ -1,6 +1,6 @@
 import chevronIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStackNavigation } from '../../../../shared/navigation/routes';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../../shared/theme';
 import { Badge, Icon, ListRow, MutationButton } from '../../../../shared/ui';
@@ -10,6 +10,9 @@ import { canQueueBuild } from '../../model/policy';
 import type { PullRequest } from '../../model/pullRequest';
 import { CHECK_ICONS } from '../appearance';
 import { getMergeCheckText } from './mergeCheckText';
+
+/** With larger text, a badge beside the title would break its words. */
+const MAX_BADGE_FONT_SCALE = 1.5;
 
 interface MergeCheckRowProps {
   check: MergeCheck;
@@ -24,6 +27,8 @@ export function MergeCheckRow({ check, pullRequest, onShowUnresolved }: MergeChe
   const { id: pullRequestId, projectId, projectName } = pullRequest;
   const { title, caption } = getMergeCheckText(check, t);
   const statusLabel = t(`checks.status.${check.status}`);
+  const optionalLabel = check.isBlocking ? undefined : t('checks.optional');
+  const hasBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
   const evaluation = check.kind === 'policy' ? check.evaluation : undefined;
   const isQueueable = evaluation !== undefined && canQueueBuild(evaluation);
   const runId = evaluation?.runId;
@@ -39,7 +44,7 @@ export function MergeCheckRow({ check, pullRequest, onShowUnresolved }: MergeChe
         aria-label={`${title}: ${statusLabel}`}
         title={title}
         titleVariant="body"
-        caption={caption}
+        caption={hasBadge ? caption : [caption, optionalLabel].filter(Boolean).join(' · ')}
         leading={
           <View accessible role="img" aria-label={statusLabel}>
             <Icon {...CHECK_ICONS[check.status]} />
@@ -47,7 +52,7 @@ export function MergeCheckRow({ check, pullRequest, onShowUnresolved }: MergeChe
         }
         trailing={
           <>
-            {!check.isBlocking && <Badge label={t('checks.optional')} />}
+            {hasBadge && optionalLabel !== undefined && <Badge label={optionalLabel} />}
             {handlePress && !isQueueable && <Icon source={chevronIcon} />}
           </>
         }
