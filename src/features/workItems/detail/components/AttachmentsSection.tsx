@@ -30,16 +30,14 @@ export function AttachmentsSection({ workItem }: { workItem: WorkItemDetail }) {
   const { openPicker, accessDenial, dismissAccessDenial } = useAttachmentPicker(startUpload);
   const { formatFileSize } = useFormatters();
   const attachments = getAttachments(relations);
-  const removalChoices: RelationChoice[] = relations
-    .toReversed()
-    .flatMap(relation =>
-      getAttachments([relation]).map(({ name, byteCount }) => ({
-        relation,
-        label: name,
-        caption: formatFileSize(byteCount),
-        icon: attachIcon,
-      })),
-    );
+  const removalChoices: RelationChoice[] = relations.toReversed().flatMap(relation =>
+    getAttachments([relation]).map(({ name, byteCount }) => ({
+      relation,
+      label: name,
+      caption: formatFileSize(byteCount),
+      icon: attachIcon,
+    })),
+  );
 
   function handleAdd() {
     if (attachments.length < MAX_ATTACHMENT_COUNT) {
